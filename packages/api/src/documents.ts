@@ -1,0 +1,25 @@
+import type { components } from './schema.generated'
+
+type Schemas = components['schemas']
+
+export type Snapshot = Schemas['Snapshot']
+export type RoundDocument = Schemas['RoundDocument']
+export type EncryptedShare = Schemas['EncryptedShare']
+export type Commitment = Schemas['Commitment']
+export type OptionGrade = Schemas['OptionGrade']
+export type GradesDocument = Schemas['GradesDocument']
+export type PartialSum = Schemas['PartialSum']
+export type AgreementMember = Schemas['AgreementMember']
+export type AgreementBody = Schemas['AgreementBody']
+export type CorrectionBody = Schemas['CorrectionBody']
+export type RecordEntryBody = Schemas['RecordEntryBody']
+export type RecordEntry = Schemas['RecordEntry']
+
+export type Member = Schemas['Member']
+export type RoundState = Schemas['RoundState']
+export type StalledReason = Schemas['StalledReason']
+export type RoundView = Schemas['RoundView']
+export type RoundInvitation = Schemas['RoundInvitation']
+export type PartialSumList = Schemas['PartialSumList']
+export type LiveEvent = Schemas['LiveEvent']
+export type ErrorCode = Schemas['ErrorCode']
