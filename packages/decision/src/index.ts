@@ -1,0 +1,7 @@
+export * from './costs'
+export * from './feasibility'
+export * from './limits'
+export * from './majority-judgment'
+export * from './own-contribution'
+export * from './result'
+export type * from './types'
