@@ -1,0 +1,7 @@
+export type * from './contract/answers'
+export type * from './contract/client'
+export type * from './contract/draft'
+export * from './contract/errors'
+export type * from './contract/platform'
+export type * from './contract/record'
+export type * from './contract/round'
