@@ -1,0 +1,107 @@
+import { Mutex } from 'async-mutex'
+import isEqual from 'fast-deep-equal'
+import { ClientError } from '../contract/errors'
+import type { KeyValueStorage } from '../contract/platform'
+import { runStorageOperation } from './storage-operation'
+import { decisionFormat, type StoredDecision, type StoredDraft } from './stored-decision'
+import type { StoredRound } from './stored-round'
+
+const KEY_PREFIX = 'kinpact.decision.'
+
+/** Maps the stored decision to its next value. Undefined stands for no entry. */
+type Updater = (current: StoredDecision | undefined) => StoredDecision | undefined
+
+/** A write-through cache of one storage entry per decision. Reads are valid after `load`. */
+export interface DecisionStore {
+  load(): Promise<void>
+  /** Throws `unreadable_decision` for an entry that could not be parsed. */
+  findDecision(id: string): StoredDecision | undefined
+  findDraft(id: string): StoredDraft | undefined
+  findRound(id: string): StoredRound | undefined
+  listDrafts(): StoredDraft[]
+  listRounds(): StoredRound[]
+  listUnreadableIds(): string[]
+  /** Runs after every earlier write to `id`, and writes nothing if the value is unchanged. */
+  writeDecision(id: string, update: Updater): Promise<void>
+}
+
+export function createDecisionStore(
+  storage: KeyValueStorage,
+  onChange: (id: string) => void,
+): DecisionStore {
+  const decisionById = new Map<string, StoredDecision>()
+  const unreadableIds = new Set<string>()
+  const mutexById = new Map<string, Mutex>()
+
+  async function load(): Promise<void> {
+    const entries = await runStorageOperation(async () => {
+      const keys = await storage.getAllKeys()
+      return storage.multiGet(keys.filter((key) => key.startsWith(KEY_PREFIX)))
+    })
+    for (const [key, text] of entries) {
+      const id = key.slice(KEY_PREFIX.length)
+      const decision = decisionFormat.parse(text ?? '')
+      if (decision?.id === id) decisionById.set(id, decision)
+      else unreadableIds.add(id)
+    }
+  }
+
+  function findDecision(id: string): StoredDecision | undefined {
+    if (unreadableIds.has(id)) {
+      throw new ClientError('unreadable_decision', `The stored decision ${id} cannot be parsed.`)
+    }
+    return decisionById.get(id)
+  }
+
+  function findDraft(id: string): StoredDraft | undefined {
+    const decision = findDecision(id)
+    return decision?.kind === 'draft' ? decision : undefined
+  }
+
+  function findRound(id: string): StoredRound | undefined {
+    const decision = findDecision(id)
+    return decision?.kind === 'round' ? decision : undefined
+  }
+
+  async function saveEntry(decision: StoredDecision): Promise<void> {
+    const { id } = decision
+    const text = decisionFormat.serialize(decision)
+    // The cache holds exactly what the next start will read.
+    const parsedDecision = decisionFormat.parse(text)
+    if (!parsedDecision) {
+      throw new ClientError('invalid_input', `Decision ${id} does not match the storage schema.`)
+    }
+    if (isEqual(parsedDecision, decisionById.get(id))) return
+
+    await runStorageOperation(() => storage.setItem(KEY_PREFIX + id, text))
+    decisionById.set(id, parsedDecision)
+    onChange(id)
+  }
+
+  async function removeEntry(id: string): Promise<void> {
+    await runStorageOperation(() => storage.removeItem(KEY_PREFIX + id))
+    decisionById.delete(id)
+    onChange(id)
+  }
+
+  function writeDecision(id: string, update: Updater): Promise<void> {
+    const mutex = mutexById.get(id) ?? new Mutex()
+    mutexById.set(id, mutex)
+    return mutex.runExclusive(async () => {
+      const current = findDecision(id)
+      const next = update(current)
+      if (next !== current) await (next ? saveEntry(next) : removeEntry(id))
+    })
+  }
+
+  return {
+    load,
+    findDecision,
+    findDraft,
+    findRound,
+    listDrafts: () => [...decisionById.values()].filter((decision) => decision.kind === 'draft'),
+    listRounds: () => [...decisionById.values()].filter((decision) => decision.kind === 'round'),
+    listUnreadableIds: () => [...unreadableIds],
+    writeDecision,
+  }
+}

@@ -1,0 +1,128 @@
+import { z } from 'zod'
+import {
+  gradeSchema,
+  partialSumSchema,
+  recordEntryBodySchema,
+  recordEntrySchema,
+  resultSchema,
+  roundDocumentSchema,
+} from './document-schemas'
+
+const memberSchema = z.object({
+  publicKey: z.string(),
+  displayName: z.string(),
+  hasCommitted: z.boolean(),
+  hasGrades: z.boolean(),
+  hasRevealed: z.boolean(),
+})
+
+/** The server's latest claims. They say what to fetch, and are no proof. */
+export const storedViewSchema = z.object({
+  joinCode: z.string(),
+  revealWindowEnd: z.string(),
+  state: z.enum(['open', 'revealing', 'decided', 'stalled', 'sealed']),
+  stalledReason: z.enum(['too_few_members', 'reveal_timeout', 'replaced']).optional(),
+  nextJoinCode: z.string().optional(),
+  recordCount: z.number(),
+  members: z.array(memberSchema),
+})
+
+const queuedEntrySchema = z.object({
+  body: recordEntryBodySchema,
+  /** The last entry that the member had been shown. */
+  readSeq: z.number(),
+  /** Stored before it is sent, so that it is recognized after a lost response. */
+  signedEntry: recordEntrySchema.optional(),
+})
+
+const outboxSchema = z.object({
+  /** The answers and the salt of a queued commit are in `encryptedSecrets`. */
+  commit: z
+    .object({ isRecommit: z.boolean(), sentRecipientCount: z.number().optional() })
+    .optional(),
+  entries: z.array(queuedEntrySchema),
+})
+
+const recordSchema = z.object({
+  entries: z.array(z.object({ entry: recordEntrySchema, hash: z.string() })),
+  flags: z.array(
+    z.object({
+      seq: z.number(),
+      cause: z.enum([
+        'invalid_signature',
+        'broken_chain',
+        'signer_not_allowed',
+        'differs_from_copy',
+        'missing_on_server',
+      ]),
+    }),
+  ),
+  discardedEntries: z.array(
+    z.object({
+      body: recordEntryBodySchema,
+      cause: z.enum([
+        'agreement_exists',
+        'room_taken',
+        'unread_correction',
+        'round_replaced',
+        'record_full',
+        'refused',
+      ]),
+    }),
+  ),
+})
+
+export const storedRoundSchema = z.object({
+  kind: z.literal('round'),
+  id: z.string(),
+  /** The device key that joined the round. */
+  ownKey: z.string(),
+  joinedAt: z.string(),
+  /** The draft that this round replaces, if this phone opened it. */
+  openedDraftId: z.string().optional(),
+  document: roundDocumentSchema,
+  roundHash: z.string(),
+  view: storedViewSchema,
+  outbox: outboxSchema,
+  encryptedSecrets: z.string().optional(),
+  hasLockedAnswers: z.boolean(),
+  /** The number of recipients of the own commitment that the server holds. */
+  recipientCount: z.number().optional(),
+  consentedReasons: z.array(z.enum(['two_members', 'members_changed', 'reveal_timeout'])),
+  /** What remains of the final commitments once they are verified. */
+  commitmentSet: z
+    .object({ hash: z.string(), gradesHashByMemberKey: z.record(z.string(), z.string()) })
+    .optional(),
+  /** The only partial sum that this phone ever signs for the round. */
+  ownPartialSum: partialSumSchema.optional(),
+  /** Verified, in publication order, and emptied when `outcome` is set. */
+  reveals: z.array(
+    z.object({ partialSum: partialSumSchema, validGrades: z.array(gradeSchema).optional() }),
+  ),
+  outcome: z
+    .object({
+      result: resultSchema,
+      gradesByOptionId: z.record(z.string(), z.array(gradeSchema)),
+      invalidGradesCount: z.number(),
+    })
+    .optional(),
+  record: recordSchema,
+  verificationFailure: z
+    .enum([
+      'round_changed',
+      'members_changed',
+      'invalid_commitment',
+      'missing_commitment',
+      'invalid_partial_sum',
+      'missing_partial_sum',
+      'commitment_set_mismatch',
+      'missing_grades',
+      'totals_out_of_range',
+    ])
+    .optional(),
+})
+
+export type StoredRound = z.infer<typeof storedRoundSchema>
+export type StoredView = z.infer<typeof storedViewSchema>
+export type StoredMember = z.infer<typeof memberSchema>
+export type QueuedEntry = z.infer<typeof queuedEntrySchema>
