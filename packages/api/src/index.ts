@@ -1,1 +1,7 @@
+export * from './api-client'
+export * from './api-error'
+export type * from './dependencies'
+export * from './document-schemas'
 export type * from './documents'
+export { MAX_MEMBER_COUNT, roundViewSchema } from './response-schemas'
+export type { ServerClock } from './server-clock'
