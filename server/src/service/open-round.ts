@@ -1,0 +1,83 @@
+import { ApiError } from '../domain/api-error.js'
+import { assertAuthoredBy } from '../domain/authorship.js'
+import type { CreateRoundRequest, RoundView } from '../domain/documents.js'
+import { validateNewMember, validateRoundDocument } from '../domain/input-rules.js'
+import { generateJoinCode } from '../domain/join-code.js'
+import { assertCanOpen, assertCanReplace } from '../domain/opening-rules.js'
+import { buildRoundView } from '../domain/round-view.js'
+import { createMember, requireMember, type Round } from '../domain/round.js'
+import type { RoundTransaction } from '../repository/round-repository.js'
+import { runWithRoundLock, saveRound } from './round-lock.js'
+import type { ServiceContext, WriteResult } from './service-context.js'
+
+interface Opening {
+  request: CreateRoundRequest
+  senderKey: string
+  previousRound?: Round
+  now: Date
+}
+
+export async function openRound(
+  context: ServiceContext,
+  senderKey: string,
+  request: CreateRoundRequest,
+): Promise<WriteResult<RoundView>> {
+  validateRoundDocument(request.round)
+  validateNewMember(senderKey, request.displayName)
+
+  const { previousRoundId } = request.round
+  if (!previousRoundId) {
+    return context.repository.runTransaction((transaction) =>
+      storeRound(transaction, { request, senderKey, now: context.clock.now() }),
+    )
+  }
+
+  return runWithRoundLock(context, previousRoundId, async (lock) => {
+    const { round: previousRound, now, transaction } = lock
+    const result = await storeRound(transaction, { request, senderKey, previousRound, now })
+    if (result.isCreated) {
+      await saveRound(lock, { round: { ...previousRound, nextJoinCode: result.body.joinCode } })
+    }
+    return result
+  })
+}
+
+export async function isRoundStored(context: ServiceContext, roundId: string): Promise<boolean> {
+  return (await context.repository.findRound(roundId)) !== undefined
+}
+
+async function storeRound(
+  transaction: RoundTransaction,
+  opening: Opening,
+): Promise<WriteResult<RoundView>> {
+  const { request, senderKey, previousRound, now } = opening
+  if (previousRound) requireMember(previousRound, senderKey)
+  await assertAuthoredBy(request.round, senderKey)
+
+  const storedRound = await transaction.findRound(request.round.id)
+  if (storedRound?.document.signature === request.round.signature) {
+    return { isCreated: false, body: buildRoundView(storedRound, now) }
+  }
+
+  if (previousRound) assertCanReplace(previousRound, senderKey, now)
+  if (storedRound) throw new ApiError('conflict', 'Another round has this id.')
+  assertCanOpen(request.round, previousRound, now)
+
+  const round = createRound(request)
+  if (await transaction.insertRound(round)) {
+    return { isCreated: true, body: buildRoundView(round, now) }
+  }
+  // A concurrent request has stored this ID, or the generated join code is taken.
+  return storeRound(transaction, opening)
+}
+
+function createRound({ round, displayName }: CreateRoundRequest): Round {
+  return {
+    document: round,
+    joinCode: generateJoinCode(),
+    members: [createMember(round.organizerKey, displayName)],
+    recordCount: 0,
+    nextJoinCode: null,
+    storedState: 'open',
+  }
+}
