@@ -1,64 +1,58 @@
-import type { ClientEvent, KinpactClient, SyncStatus } from './contract/client'
-import { ClientError } from './contract/errors'
+import { createAnswerActions } from './actions/answer-actions'
+import { createDecisionActions } from './actions/decision-actions'
+import { createDraftActions } from './actions/draft-actions'
+import { createMembershipActions } from './actions/membership-actions'
+import { deleteOpenedDrafts } from './actions/open-round'
+import { createRecordActions } from './actions/record-actions'
+import type { KinpactClient } from './contract/client'
 import type { ClientDependencies } from './contract/platform'
-import { createDraftActions, toDraft } from './drafts/draft-actions'
-import { createLoadGate } from './load-gate'
-import { createServices } from './services'
+import { createSyncRunner } from './engine/sync-runner'
+import { createSyncTriggers } from './engine/sync-triggers'
+import { createLoadGate } from './services/load-gate'
+import { createServices } from './services/services'
 
-/** Performs no I/O and no curve operation until a method is called. */
+/**
+ * Performs no I/O and no curve operation until a method is called. The client caches its storage,
+ * so one storage must have only one client at a time.
+ */
 export function createClient(dependencies: ClientDependencies): KinpactClient {
-  const listeners = new Set<(event: ClientEvent) => void>()
-  const services = createServices(dependencies, (event) => {
-    for (const listener of listeners) listener(event)
+  const services = createServices(dependencies)
+  const { store, serverClock, statusStore, events } = services
+  const runner = createSyncRunner(services)
+  const triggers = createSyncTriggers(services, runner)
+
+  const { ensureLoaded, deferMethods } = createLoadGate(async () => {
+    await serverClock.loadOffset()
+    await store.load()
+    await deleteOpenedDrafts(store)
+    triggers.updateConnections()
   })
-  const { store, serverClock } = services
-  const deferUntilLoaded = createLoadGate(() => Promise.all([store.load(), serverClock.load()]))
-  const syncStatus: SyncStatus = { isOffline: false }
+
+  function loadInBackground(): void {
+    ensureLoaded().catch(() => statusStore.updateStatus({ failure: 'storage_failed' }))
+  }
 
   return {
-    ...deferUntilLoaded({
+    ...deferMethods({
+      ...createDecisionActions(services),
       ...createDraftActions(services),
-      listDecisions: async () => ({
-        drafts: store
-          .listDrafts()
-          .map(toDraft)
-          .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt)),
-        rounds: [],
-        unreadableIds: store.listUnreadableIds(),
-      }),
+      ...createMembershipActions(services, runner),
+      ...createAnswerActions(services, runner),
+      ...createRecordActions(services, runner),
+      syncRound: runner.syncRound,
+      syncAllRounds: runner.syncAllRounds,
+      auditRecord: runner.auditRecord,
     }),
-    getRound: async () => null,
-    deleteRound: rejectAction,
-    openRound: rejectAction,
-    findInvitation: rejectAction,
-    joinRound: rejectAction,
-    joinSuccessor: rejectAction,
-    getAnswerDraft: rejectAction,
-    saveAnswerDraft: rejectAction,
-    getOwnAnswers: rejectAction,
-    commitAnswers: rejectAction,
-    recommitAnswers: rejectAction,
-    consentToReveal: rejectAction,
-    startSigning: rejectAction,
-    signRecord: rejectAction,
-    acceptRoom: rejectAction,
-    addCorrection: rejectAction,
-    dismissDiscardedEntries: rejectAction,
-    exportRecord: rejectAction,
-    syncRound: rejectAction,
-    auditRecord: rejectAction,
-    syncAllRounds: async () => {},
-    startAutomaticSync: () => () => {},
-    watchRound: () => () => {},
-    getSyncStatus: () => syncStatus,
-    getServerTime: serverClock.getTime,
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
+    startAutomaticSync() {
+      loadInBackground()
+      return triggers.startAutomaticSync()
     },
+    watchRound(roundId) {
+      loadInBackground()
+      return triggers.watchRound(roundId)
+    },
+    getSyncStatus: statusStore.getStatus,
+    getServerTime: serverClock.getTime,
+    subscribe: events.subscribe,
   }
-}
-
-async function rejectAction(): Promise<never> {
-  throw new ClientError('action_unavailable', 'This client stores only drafts.')
 }

@@ -28,4 +28,6 @@ export interface ClientDependencies {
   generateRandomBytes(byteCount: number): Uint8Array
   fetch(request: Request): Promise<Response>
   createWebSocket(url: string): WebSocket
+  /** Awaited before each curve operation. The default waits for a timer of 0 ms. */
+  yieldToEventLoop?(): Promise<void>
 }

@@ -24,7 +24,10 @@ export type AnswerStatus =
 export type ConsentReason = 'two_members' | 'members_changed' | 'reveal_timeout'
 
 export type SigningStatus =
-  /** No verified result, no feasible option, no own commitment, a lost key, or a replaced round. */
+  /**
+   * No verified result, no feasible option, no own commitment, a lost key, a replaced round, or a
+   * flagged record.
+   */
   | 'unavailable'
   | 'waiting_to_start'
   | 'can_start'

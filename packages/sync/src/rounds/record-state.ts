@@ -1,19 +1,26 @@
-import type { AgreementBody, RecordEntryBody } from '@kinpact/api'
+import type { AgreementBody, RecordEntry, RecordEntryBody } from '@kinpact/api'
+import { getAgreement, listSignerKeys } from '@kinpact/protocol'
 import type { StoredRound } from '../storage/stored-round'
 
-export function findAgreement({ record }: StoredRound): AgreementBody | undefined {
-  const body = record.entries[0]?.entry.body
-  return body?.kind === 'agreement' ? body : undefined
+export function listEntries({ record }: StoredRound): RecordEntry[] {
+  return record.entries.map(({ entry }) => entry)
 }
 
-export function findRoomProviderKey({ record }: StoredRound): string | undefined {
-  return record.entries.find(({ entry }) => entry.body.kind === 'room_acceptance')?.entry.signerKey
+/** Returns the `prevHash` of the next entry. */
+export function getHeadHash({ record, roundHash }: StoredRound): string {
+  return record.entries[record.entries.length - 1]?.hash ?? roundHash
 }
 
-export function hasSigned({ record }: StoredRound, memberKey: string): boolean {
-  return record.entries.some(
-    ({ entry }) => entry.body.kind === 'signature' && entry.signerKey === memberKey,
-  )
+export function findAgreement(round: StoredRound): AgreementBody | undefined {
+  return getAgreement(listEntries(round))
+}
+
+export function findRoomProviderKey(round: StoredRound): string | undefined {
+  return listSignerKeys(listEntries(round), 'room_acceptance')[0]
+}
+
+export function listSignedMemberKeys(round: StoredRound): string[] {
+  return listSignerKeys(listEntries(round), 'signature')
 }
 
 export function hasQueuedEntry({ outbox }: StoredRound, kind: RecordEntryBody['kind']): boolean {
@@ -21,5 +28,5 @@ export function hasQueuedEntry({ outbox }: StoredRound, kind: RecordEntryBody['k
 }
 
 export function isRecordFlagged({ record }: StoredRound): boolean {
-  return record.flags.length > 0
+  return record.flags.length > 0 || record.corruptSeqs.length > 0
 }

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal'
+import { isSameJson, MIN_COMMITMENT_COUNT } from '@kinpact/protocol'
 import type { ConsentReason } from '../contract/round'
 import type { StoredRound } from '../storage/stored-round'
 import {
@@ -8,9 +8,6 @@ import {
   listVerifiedMemberKeys,
   type RoundContext,
 } from './round-state'
-
-/** With fewer committed members, a partial sum would be one capacity in plaintext. */
-export const MIN_COMMITTED_MEMBER_COUNT = 2
 
 /** True if the phone may publish its grades and partial sum now. */
 export function canReveal(round: StoredRound, context: RoundContext): boolean {
@@ -33,7 +30,7 @@ export function listPendingConsentReasons(
 
   const reasons: ConsentReason[] = []
   if (memberKeys.length === 2) reasons.push('two_members')
-  if (previousMemberKeys && !isEqual(previousMemberKeys, memberKeys)) {
+  if (previousMemberKeys && !isSameJson(previousMemberKeys, memberKeys)) {
     reasons.push('members_changed')
   }
   if (getRoundPhase(round, context).stalledReason === 'reveal_timeout') {
@@ -47,7 +44,7 @@ function isRevealPossible(round: StoredRound, context: RoundContext): boolean {
   const memberKeys = listVerifiedMemberKeys(round)
   return (
     isRevealAwaited(round, context) &&
-    memberKeys.length >= MIN_COMMITTED_MEMBER_COUNT &&
+    memberKeys.length >= MIN_COMMITMENT_COUNT &&
     memberKeys.includes(round.ownKey)
   )
 }

@@ -1,6 +1,6 @@
 import type { RoundState, StalledReason } from '@kinpact/api'
 import type { StoredMember, StoredRound } from '../storage/stored-round'
-import { hasSigned } from './record-state'
+import { listSignedMemberKeys } from './record-state'
 
 /** What a round's state depends on besides its storage entry. */
 export interface RoundContext {
@@ -18,7 +18,7 @@ interface RoundPhase {
 export function getRoundPhase(round: StoredRound, context: RoundContext): RoundPhase {
   const { state, stalledReason } = round.view
   if (isSealed(round)) return { state: 'sealed' }
-  if (state === 'decided' || state === 'sealed') return { state: 'decided' }
+  if (isReportedDecided(round)) return { state: 'decided' }
   if (state === 'stalled') return { state, stalledReason }
   if (context.isPastRevealWindow) return { state: 'stalled', stalledReason: 'reveal_timeout' }
   return { state: context.isPastDeadline ? 'revealing' : state }
@@ -26,7 +26,8 @@ export function getRoundPhase(round: StoredRound, context: RoundContext): RoundP
 
 export function isSealed(round: StoredRound): boolean {
   if (!round.outcome) return false
-  return listVerifiedMemberKeys(round).every((memberKey) => hasSigned(round, memberKey))
+  const signedKeys = listSignedMemberKeys(round)
+  return listVerifiedMemberKeys(round).every((memberKey) => signedKeys.includes(memberKey))
 }
 
 export function isReplaced({ view }: StoredRound): boolean {
@@ -53,4 +54,9 @@ export function listVerifiedMemberKeys({ commitmentSet }: StoredRound): string[]
 /** False if this phone can no longer send anything for the round. */
 export function isWritable(round: StoredRound, context: RoundContext): boolean {
   return !context.isKeyLost && !isReplaced(round) && !round.verificationFailure
+}
+
+/** True if the server reports that every partial sum is published. */
+export function isReportedDecided({ view }: StoredRound): boolean {
+  return view.state === 'decided' || view.state === 'sealed'
 }

@@ -1,7 +1,7 @@
 import type { RoundMember, RoundSummary } from '../contract/round'
 import type { StoredRound } from '../storage/stored-round'
 import { findNextAction, getAnswerStatus, hasQueuedWrites } from './available-actions'
-import { hasSigned, isRecordFlagged } from './record-state'
+import { isRecordFlagged, listSignedMemberKeys } from './record-state'
 import { listPendingConsentReasons } from './reveal-rule'
 import { getRoundPhase, type RoundContext } from './round-state'
 import { getSigningStatus } from './signing-rule'
@@ -32,6 +32,7 @@ export function deriveRoundSummary(round: StoredRound, context: RoundContext): R
 }
 
 function listMembers(round: StoredRound): RoundMember[] {
+  const signedKeys = listSignedMemberKeys(round)
   return round.view.members.map(({ publicKey, displayName, hasCommitted, hasRevealed }) => ({
     publicKey,
     displayName,
@@ -39,7 +40,7 @@ function listMembers(round: StoredRound): RoundMember[] {
     isOrganizer: publicKey === round.document.organizerKey,
     hasCommitted,
     hasRevealed,
-    hasSigned: hasSigned(round, publicKey),
+    hasSigned: signedKeys.includes(publicKey),
   }))
 }
 

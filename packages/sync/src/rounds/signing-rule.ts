@@ -1,14 +1,14 @@
 import type { AgreementBody, AgreementMember } from '@kinpact/api'
 import { listSelectableOptionIds } from '@kinpact/decision'
-import isEqual from 'fast-deep-equal'
+import { isSameJson, listCanonicalMembers } from '@kinpact/protocol'
 import type { SigningStatus } from '../contract/round'
 import type { StoredRound } from '../storage/stored-round'
 import {
   findAgreement,
   findRoomProviderKey,
   hasQueuedEntry,
-  hasSigned,
   isRecordFlagged,
+  listSignedMemberKeys,
 } from './record-state'
 import {
   findMember,
@@ -21,7 +21,7 @@ import {
 
 export function getSigningStatus(round: StoredRound, context: RoundContext): SigningStatus {
   if (!isSigner(round, context)) return 'unavailable'
-  if (hasSigned(round, round.ownKey)) return 'signed'
+  if (listSignedMemberKeys(round).includes(round.ownKey)) return 'signed'
   if (isRecordFlagged(round)) return 'unavailable'
   if (hasQueuedEntry(round, 'agreement') || hasQueuedEntry(round, 'signature')) return 'queued'
 
@@ -49,16 +49,16 @@ export function hasNoFeasibleOption({ outcome }: StoredRound): boolean {
 }
 
 export function listAgreementMembers(round: StoredRound): AgreementMember[] {
-  return listVerifiedMemberKeys(round)
-    .flatMap((memberKey) => findMember(round, memberKey) ?? [])
-    .map(({ publicKey, displayName }) => ({ publicKey, displayName }))
+  return listCanonicalMembers(
+    listVerifiedMemberKeys(round).flatMap((memberKey) => findMember(round, memberKey) ?? []),
+  )
 }
 
 /** True if `agreement` states the members and result that this phone verified itself. */
-export function matchesOutcome(round: StoredRound, agreement: AgreementBody): boolean {
+function matchesOutcome(round: StoredRound, agreement: AgreementBody): boolean {
   return (
-    isEqual(agreement.result, round.outcome?.result) &&
-    isEqual(agreement.members, listAgreementMembers(round)) &&
+    isSameJson(agreement.result, round.outcome?.result) &&
+    isSameJson(agreement.members, listAgreementMembers(round)) &&
     listSelectableOptionIds(agreement.result).includes(agreement.chosenOptionId)
   )
 }

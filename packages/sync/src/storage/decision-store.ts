@@ -1,7 +1,6 @@
-import { Mutex } from 'async-mutex'
-import isEqual from 'fast-deep-equal'
 import { ClientError } from '../contract/errors'
 import type { KeyValueStorage } from '../contract/platform'
+import { createKeyedMutex } from '../keyed-mutex'
 import { runStorageOperation } from './storage-operation'
 import { decisionFormat, type StoredDecision, type StoredDraft } from './stored-decision'
 import type { StoredRound } from './stored-round'
@@ -18,7 +17,10 @@ export interface DecisionStore {
   findDecision(id: string): StoredDecision | undefined
   findDraft(id: string): StoredDraft | undefined
   findRound(id: string): StoredRound | undefined
+  findRoundByCode(joinCode: string): StoredRound | undefined
+  /** Newest first. */
   listDrafts(): StoredDraft[]
+  /** Newest first. */
   listRounds(): StoredRound[]
   listUnreadableIds(): string[]
   /** Runs after every earlier write to `id`, and writes nothing if the value is unchanged. */
@@ -31,7 +33,7 @@ export function createDecisionStore(
 ): DecisionStore {
   const decisionById = new Map<string, StoredDecision>()
   const unreadableIds = new Set<string>()
-  const mutexById = new Map<string, Mutex>()
+  const runExclusive = createKeyedMutex()
 
   async function load(): Promise<void> {
     const entries = await runStorageOperation(async () => {
@@ -63,18 +65,24 @@ export function createDecisionStore(
     return decision?.kind === 'round' ? decision : undefined
   }
 
+  function listRounds(): StoredRound[] {
+    const rounds = [...decisionById.values()].filter((decision) => decision.kind === 'round')
+    return rounds.sort((left, right) => compareTimestamps(right.joinedAt, left.joinedAt))
+  }
+
+  function listDrafts(): StoredDraft[] {
+    const drafts = [...decisionById.values()].filter((decision) => decision.kind === 'draft')
+    return drafts.sort((left, right) => compareTimestamps(right.createdAt, left.createdAt))
+  }
+
   async function saveEntry(decision: StoredDecision): Promise<void> {
     const { id } = decision
     const text = decisionFormat.serialize(decision)
-    // The cache holds exactly what the next start will read.
-    const parsedDecision = decisionFormat.parse(text)
-    if (!parsedDecision) {
-      throw new ClientError('invalid_input', `Decision ${id} does not match the storage schema.`)
-    }
-    if (isEqual(parsedDecision, decisionById.get(id))) return
+    const current = decisionById.get(id)
+    if (current && decisionFormat.serialize(current) === text) return
 
     await runStorageOperation(() => storage.setItem(KEY_PREFIX + id, text))
-    decisionById.set(id, parsedDecision)
+    decisionById.set(id, decision)
     onChange(id)
   }
 
@@ -85,9 +93,7 @@ export function createDecisionStore(
   }
 
   function writeDecision(id: string, update: Updater): Promise<void> {
-    const mutex = mutexById.get(id) ?? new Mutex()
-    mutexById.set(id, mutex)
-    return mutex.runExclusive(async () => {
+    return runExclusive(id, async () => {
       const current = findDecision(id)
       const next = update(current)
       if (next !== current) await (next ? saveEntry(next) : removeEntry(id))
@@ -99,9 +105,15 @@ export function createDecisionStore(
     findDecision,
     findDraft,
     findRound,
-    listDrafts: () => [...decisionById.values()].filter((decision) => decision.kind === 'draft'),
-    listRounds: () => [...decisionById.values()].filter((decision) => decision.kind === 'round'),
+    findRoundByCode: (joinCode) => listRounds().find(({ view }) => view.joinCode === joinCode),
+    listDrafts,
+    listRounds,
     listUnreadableIds: () => [...unreadableIds],
     writeDecision,
   }
+}
+
+/** ISO 8601 timestamps in UTC sort as text. */
+function compareTimestamps(left: string, right: string): number {
+  return Number(left > right) - Number(left < right)
 }

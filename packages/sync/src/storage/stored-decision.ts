@@ -1,9 +1,11 @@
+import { roundDocumentSchema } from '@kinpact/api'
 import { z } from 'zod'
-import { optionSchema } from './document-schemas'
 import { storedRoundSchema } from './stored-round'
 import { createVersionedFormat } from './versioned-format'
 
-const storedDraftSchema = z.object({
+const optionSchema = roundDocumentSchema.shape.snapshot.shape.options.element
+
+export const storedDraftSchema = z.object({
   kind: z.literal('draft'),
   id: z.string(),
   createdAt: z.string(),

@@ -1,12 +1,14 @@
-import { z } from 'zod'
 import {
-  gradeSchema,
   partialSumSchema,
   recordEntryBodySchema,
   recordEntrySchema,
-  resultSchema,
   roundDocumentSchema,
-} from './document-schemas'
+  roundViewSchema,
+} from '@kinpact/api'
+import { GRADES } from '@kinpact/decision'
+import { z } from 'zod'
+
+const gradeSchema = z.enum(GRADES)
 
 const memberSchema = z.object({
   publicKey: z.string(),
@@ -17,14 +19,19 @@ const memberSchema = z.object({
 })
 
 /** The server's latest claims. They say what to fetch, and are no proof. */
-export const storedViewSchema = z.object({
-  joinCode: z.string(),
-  revealWindowEnd: z.string(),
-  state: z.enum(['open', 'revealing', 'decided', 'stalled', 'sealed']),
-  stalledReason: z.enum(['too_few_members', 'reveal_timeout', 'replaced']).optional(),
-  nextJoinCode: z.string().optional(),
-  recordCount: z.number(),
-  members: z.array(memberSchema),
+const storedViewSchema = roundViewSchema
+  .omit({ round: true, serverTime: true })
+  .extend({ members: z.array(memberSchema) })
+
+const revealSchema = z.object({
+  partialSum: partialSumSchema,
+  validGrades: z.array(z.object({ optionId: z.string(), value: gradeSchema })).optional(),
+})
+
+const outcomeSchema = z.object({
+  result: recordEntryBodySchema.options[0].shape.result,
+  gradesByOptionId: z.record(z.string(), z.array(gradeSchema)),
+  invalidGradesCount: z.number(),
 })
 
 const queuedEntrySchema = z.object({
@@ -43,8 +50,13 @@ const outboxSchema = z.object({
   entries: z.array(queuedEntrySchema),
 })
 
+const heldEntrySchema = z.object({ entry: recordEntrySchema, hash: z.string() })
+
 const recordSchema = z.object({
-  entries: z.array(z.object({ entry: recordEntrySchema, hash: z.string() })),
+  entries: z.array(heldEntrySchema),
+  /** Held entries that no longer match their stored hash. */
+  corruptSeqs: z.array(z.number()),
+  /** The result of the latest comparison with the server's copy. */
   flags: z.array(
     z.object({
       seq: z.number(),
@@ -88,6 +100,8 @@ export const storedRoundSchema = z.object({
   hasLockedAnswers: z.boolean(),
   /** The number of recipients of the own commitment that the server holds. */
   recipientCount: z.number().optional(),
+  /** Identifies the commitment that this phone sent last, which then needs no verification. */
+  ownCommitmentHash: z.string().optional(),
   consentedReasons: z.array(z.enum(['two_members', 'members_changed', 'reveal_timeout'])),
   /** What remains of the final commitments once they are verified. */
   commitmentSet: z
@@ -96,16 +110,8 @@ export const storedRoundSchema = z.object({
   /** The only partial sum that this phone ever signs for the round. */
   ownPartialSum: partialSumSchema.optional(),
   /** Verified, in publication order, and emptied when `outcome` is set. */
-  reveals: z.array(
-    z.object({ partialSum: partialSumSchema, validGrades: z.array(gradeSchema).optional() }),
-  ),
-  outcome: z
-    .object({
-      result: resultSchema,
-      gradesByOptionId: z.record(z.string(), z.array(gradeSchema)),
-      invalidGradesCount: z.number(),
-    })
-    .optional(),
+  reveals: z.array(revealSchema),
+  outcome: outcomeSchema.optional(),
   record: recordSchema,
   verificationFailure: z
     .enum([
@@ -126,3 +132,5 @@ export type StoredRound = z.infer<typeof storedRoundSchema>
 export type StoredView = z.infer<typeof storedViewSchema>
 export type StoredMember = z.infer<typeof memberSchema>
 export type QueuedEntry = z.infer<typeof queuedEntrySchema>
+export type Reveal = z.infer<typeof revealSchema>
+export type HeldEntry = z.infer<typeof heldEntrySchema>

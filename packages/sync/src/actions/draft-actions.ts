@@ -1,32 +1,40 @@
 import { MAX_OPTION_COUNT, type CareOption } from '@kinpact/decision'
+import { generateId } from '@kinpact/protocol'
 import { Mutex } from 'async-mutex'
 import type { DraftActions } from '../contract/client'
 import type { Draft, DraftFields, OptionInput } from '../contract/draft'
 import { ClientError } from '../contract/errors'
-import type { Services } from '../services'
-import { requireDraft, requireRound, updateDraft } from '../storage/decision-access'
+import type { Services } from '../services/services'
+import {
+  deleteDraft,
+  insertDraft,
+  requireDraft,
+  requireRound,
+  updateDraft,
+} from '../storage/decision-access'
 import type { StoredDraft } from '../storage/stored-decision'
 
 type DraftOrigin = Pick<StoredDraft, 'decisionId' | 'previousRoundId'>
 
-export function createDraftActions({ store, serverClock, generateId }: Services): DraftActions {
+export function createDraftActions(services: Services): DraftActions {
+  const { store, serverClock, generateRandomBytes } = services
   const rerunMutex = new Mutex()
 
   async function addDraft(fields: DraftFields, origin?: DraftOrigin): Promise<Draft> {
     const { title, periodMonths, currency, options } = fields
     const draft: StoredDraft = {
       kind: 'draft',
-      id: generateId(),
+      id: generateId(generateRandomBytes),
       createdAt: serverClock.getTimestamp(),
       title,
       periodMonths,
       currency,
       options,
-      decisionId: generateId(),
-      reservedRoundId: generateId(),
+      decisionId: generateId(generateRandomBytes),
+      reservedRoundId: generateId(generateRandomBytes),
       ...origin,
     }
-    await store.writeDecision(draft.id, () => draft)
+    await insertDraft(store, draft)
     return toDraft(draft)
   }
 
@@ -37,7 +45,7 @@ export function createDraftActions({ store, serverClock, generateId }: Services)
     if (options.length >= MAX_OPTION_COUNT) {
       throw new ClientError('invalid_input', `A draft holds at most ${MAX_OPTION_COUNT} options.`)
     }
-    return [...options, { ...input, id: generateId(), position: options.length }]
+    return [...options, { ...input, id: generateId(generateRandomBytes), position: options.length }]
   }
 
   function updateOptions(
@@ -69,8 +77,7 @@ export function createDraftActions({ store, serverClock, generateId }: Services)
     deleteOption: (draftId, optionId) =>
       updateOptions(draftId, (options) => options.filter(({ id }) => id !== optionId)),
     duplicateDraft: (draftId) => addDraft(requireDraft(store, draftId)),
-    deleteDraft: (draftId) =>
-      store.writeDecision(draftId, (current) => (current?.kind === 'draft' ? undefined : current)),
+    deleteDraft: (draftId) => deleteDraft(store, draftId),
     createRerunDraft: (roundId) => rerunMutex.runExclusive(() => createRerunDraft(roundId)),
   }
 }
