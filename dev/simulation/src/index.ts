@@ -1,0 +1,3 @@
+export * from './sample-decision'
+export * from './sample-families'
+export * from './simulated-member'
