@@ -54,8 +54,7 @@ function isPlausibleAfterLabel(candidate: string): boolean {
 /** Rejects words, numbers, "June 2027" and "with 7KQ4". */
 function isPlausibleInSentence(candidate: string): boolean {
   const isUppercase = candidate === candidate.toUpperCase()
-  if (isUppercase) return mixesLettersAndDigits(candidate)
-  return candidate.split(/[ -]/).every(mixesLettersAndDigits)
+  return mixesLettersAndDigits(candidate) && (isUppercase || !candidate.includes(' '))
 }
 
 function mixesLettersAndDigits(text: string): boolean {
