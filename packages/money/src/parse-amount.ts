@@ -10,15 +10,15 @@ import { normalizeTypedCharacters } from './typed-characters'
 
 /** The Arabic thousands separator is among them: like an apostrophe, it only ever groups. */
 const APOSTROPHE_VARIANTS = /[\u2018\u2019\u02bc\u2032\u00b4`\u066c]/g
-const COMMA_VARIANTS = /[\u060c\u3001]/g
+const COMMA_VARIANTS = /[\u060c\u2e41\u3001]/g
 const POINT_VARIANTS = /[\u3002\uff61]/g
 
-/** From the first digit to the last. A leading mark counts in "$.50", but not in "Rs.50". */
-const NUMBER = /(?:(?<![\p{L}\p{M}])[.,\u066b])?\d(?:.*\d)?/u
+/** First digit to last digit. A leading mark counts in "$.50", but not in "Rs.50" or "S/.50". */
+const NUMBER = /(?:(?<![\p{L}\p{M}/])[.,\u066b])?\d(?:.*\d)?/u
 /** Endings that mean "and no minor units": "12.", "12,-", "12:-", "12/-" and "12/=". */
 const WHOLE_AMOUNT_ENDING = /^(?: ?[.,:/] ?[-=]{1,2}|[.,\u066b])/
-/** "5K" means five thousand, also where K is the currency's sign. */
-const MAGNITUDE_SUFFIX = /^ ?[km]$/i
+/** "5K" and "5 k" mean five thousand, also where "5 K" is five of the currency. */
+const MAGNITUDE_SUFFIX = /^(?:[KM]| ?[km])$/
 /** Groups of three digits, or of two before the last as in 22,00,000, with one separator. */
 const GROUPED_INTEGER = /^[1-9]\d*([., '])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/
 
