@@ -68,5 +68,7 @@ function calculateProportionalShare(
   groupCapacity: number,
 ): number {
   if (groupCapacity === 0) return 0
+  // A dishonest member's shares can lower the total below one honest member's capacity.
+  if (ownCapacity > groupCapacity) return required
   return Number((BigInt(required) * BigInt(ownCapacity)) / BigInt(groupCapacity))
 }
