@@ -28,8 +28,9 @@ export function createClient(dependencies: ClientDependencies): KinpactClient {
     triggers.updateConnections()
   })
 
-  function loadInBackground(): void {
-    ensureLoaded().catch(() => statusStore.updateStatus({ failure: 'storage_failed' }))
+  /** A sync shows a failed load in its status, and does not reject. */
+  function loadForSync(sync?: () => Promise<void>): Promise<void> {
+    return ensureLoaded().then(sync, () => statusStore.updateStatus({ failure: 'storage_failed' }))
   }
 
   return {
@@ -39,16 +40,16 @@ export function createClient(dependencies: ClientDependencies): KinpactClient {
       ...createMembershipActions(services, runner),
       ...createAnswerActions(services, runner),
       ...createRecordActions(services, runner),
-      syncRound: runner.syncRound,
-      syncAllRounds: runner.syncAllRounds,
-      auditRecord: runner.auditRecord,
     }),
+    syncRound: (roundId) => loadForSync(() => runner.syncRound(roundId)),
+    syncAllRounds: () => loadForSync(runner.syncAllRounds),
+    auditRecord: (roundId) => loadForSync(() => runner.auditRecord(roundId)),
     startAutomaticSync() {
-      loadInBackground()
+      void loadForSync()
       return triggers.startAutomaticSync()
     },
     watchRound(roundId) {
-      loadInBackground()
+      void loadForSync()
       return triggers.watchRound(roundId)
     },
     getSyncStatus: statusStore.getStatus,

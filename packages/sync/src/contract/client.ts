@@ -66,7 +66,7 @@ export interface RecordActions {
 }
 
 export interface SyncStatus {
-  /** True if the latest request did not reach the API. */
+  /** True if the latest sync did not reach the API. */
   isOffline: boolean
   /** Why the latest sync failed, if not for the network. */
   failure?: 'server_unavailable' | 'secure_storage_unavailable' | 'storage_failed'

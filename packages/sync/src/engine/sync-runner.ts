@@ -28,6 +28,10 @@ export function createSyncRunner(services: Services): SyncRunner {
   const waitingSyncByRoundId = new Map<string, Promise<void>>()
   const pendingAuditRoundIds = new Set<string>()
 
+  function reportSuccess(): void {
+    statusStore.updateStatus({ isOffline: false, failure: undefined })
+  }
+
   function reportFailure(error: unknown): void {
     statusStore.updateStatus(describeFailure(error))
   }
@@ -37,7 +41,7 @@ export function createSyncRunner(services: Services): SyncRunner {
     try {
       const session = await createRoundSession(services, requireRound(store, roundId))
       await runSession(session, isAudit).finally(serverClock.saveOffset)
-      statusStore.updateStatus({ isOffline: false, failure: undefined })
+      reportSuccess()
     } catch (error) {
       if (isAudit) pendingAuditRoundIds.add(roundId)
       reportFailure(error)
@@ -61,6 +65,8 @@ export function createSyncRunner(services: Services): SyncRunner {
 
   async function syncAllRounds(): Promise<void> {
     const rounds = store.listRounds()
+    if (rounds.length === 0) reportSuccess()
+
     const activeRounds = rounds.filter((round) =>
       isRoundActive(round, roundCache.getContext(round)),
     )
