@@ -1,0 +1,5 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import '@kinpact/tokens/theme.css';
+
+@source './src';

@@ -1,0 +1,1 @@
+export { OptionEditorScreen as default } from '@/pages/option-editor'

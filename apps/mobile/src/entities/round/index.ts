@@ -1,0 +1,7 @@
+export * from './model/use-round'
+export * from './model/use-sync-status'
+export * from './model/use-time-remaining'
+export * from './ui/avatar'
+export * from './ui/member-row'
+export * from './ui/progress-steps'
+export * from './ui/sync-notice'

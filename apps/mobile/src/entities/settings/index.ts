@@ -1,0 +1,2 @@
+export * from './api/settings-repository'
+export * from './model/use-settings'

@@ -1,0 +1,2 @@
+export * from './ui/run-again-button'
+export * from './ui/successor-button'

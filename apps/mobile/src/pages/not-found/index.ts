@@ -1,0 +1,1 @@
+export { NotFoundScreen } from './ui/not-found-screen'

@@ -1,0 +1,1 @@
+export { OptionEditorScreen } from './ui/option-editor-screen'

@@ -1,0 +1,31 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  delete: 'Delete',
+  retry: 'Try again',
+  goHome: 'Go to Decisions',
+  loading: 'Loading',
+  notYetSent: 'Not yet sent',
+  disclaimer: 'Figures are entered by your family; not advice',
+  decrease: 'Fewer: {{label}}',
+  increase: 'More: {{label}}',
+  parsedAmount: '= {{amount}}',
+  failure: { title: 'This could not be opened' },
+  notFound: {
+    title: 'Not on this phone',
+    description: 'It may have been deleted, or the link may be incomplete.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    description: 'Everything you saved is still on this phone.',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    description: 'What you typed here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+} as const

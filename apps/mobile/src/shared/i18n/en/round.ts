@@ -1,0 +1,35 @@
+export const round = {
+  grades: {
+    Excellent: 'Excellent',
+    VeryGood: 'Very good',
+    Good: 'Good',
+    Fair: 'Fair',
+    Poor: 'Poor',
+    Reject: 'Reject',
+  },
+  steps: { answer: 'Answer', combine: 'Combine', result: 'Result', sign: 'Sign' },
+  currentStep: 'Step {{number}} of {{total}}: {{name}}',
+  member: {
+    self: '{{name}} (you)',
+    organizer: '{{name}} · organizer',
+    pending: 'Not yet',
+  },
+  duration: {
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    underMinute: 'Under a minute',
+  },
+  onlyYouSeeThis: 'Only you see this',
+  runAgain: 'Run again',
+  joinSuccessor: 'Join the new round',
+  openSuccessor: 'Open the new round',
+  sync: {
+    offlineTitle: 'You are offline',
+    offlineDescription: 'This is what your phone last saw. It catches up by itself.',
+    failureTitle: 'Not up to date',
+  },
+} as const

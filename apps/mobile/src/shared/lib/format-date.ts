@@ -1,0 +1,30 @@
+import { intlFormat } from 'date-fns/intlFormat'
+import { useDevicePreferences, type DevicePreferences } from '@/shared/services'
+
+const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' } as const
+const DATE_FIELDS = { year: 'numeric', month: 'long', day: 'numeric' } as const
+
+const DATE_FORMATS = {
+  /** Friday, January 15 at 6:00 PM */
+  deadline: { weekday: 'long', month: 'long', day: 'numeric', ...TIME_FIELDS },
+  /** Jan 16, 2027, 9:12 AM */
+  timestamp: { ...DATE_FIELDS, month: 'short', ...TIME_FIELDS },
+  /** January 16, 2027 */
+  date: DATE_FIELDS,
+  /** For a value such as `2027-07-15`, which is the same day in every time zone. */
+  calendarDate: { ...DATE_FIELDS, timeZone: 'UTC' },
+} as const
+
+type DateFormat = keyof typeof DATE_FORMATS
+export type DateFormatter = (date: string | number | Date, format: DateFormat) => string
+
+export function createDateFormatter({
+  locale,
+  timeZone,
+}: Pick<DevicePreferences, 'locale' | 'timeZone'>): DateFormatter {
+  return (date, format) => intlFormat(date, { timeZone, ...DATE_FORMATS[format] }, { locale })
+}
+
+export function useFormatDate(): DateFormatter {
+  return createDateFormatter(useDevicePreferences())
+}

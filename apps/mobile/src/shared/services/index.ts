@@ -1,0 +1,3 @@
+export type * from './app-services'
+export * from './services-context'
+export * from './use-screen-protection'
