@@ -1,0 +1,8 @@
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+* {
+  scrollbar-width: none;
+}
