@@ -32,4 +32,25 @@ export const round = {
     offlineDescription: 'This is what your phone last saw. It catches up by itself.',
     failureTitle: 'Not up to date',
   },
+  keyLost: {
+    title: 'This phone has lost its key',
+    description:
+      'This can happen after a reset or a move to a new phone. You can read what is saved here, but cannot answer, sign or see your part. To take part again, ask your family to run the round again and send you the new code.',
+  },
+  verification: {
+    title: 'A safety check did not pass',
+    advice:
+      'Your phone has stopped here to protect your answers, and it keeps checking. If this stays, talk to your family and start a new round.',
+    causes: {
+      round_changed: 'This round is missing online, or is no longer the one you joined.',
+      members_changed: 'The list of people differs from the one your phone saw before.',
+      invalid_commitment: 'Someone’s locked answers arrived damaged or altered.',
+      missing_commitment: 'Someone’s locked answers are missing.',
+      invalid_partial_sum: 'A piece of the totals arrived damaged or altered.',
+      missing_partial_sum: 'A piece of the totals is missing.',
+      commitment_set_mismatch: 'The family’s phones did not all receive the same answers.',
+      missing_grades: 'Someone’s grades were sent, but did not reach your phone intact.',
+      totals_out_of_range: 'The pieces add up to totals that are not possible.',
+    },
+  },
 } as const
