@@ -1,5 +1,5 @@
 import { startDevServer, type DevServer } from '@kinpact/dev-server'
-import { afterAll, beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, expect, it } from 'vitest'
 import { runSeed } from './run-seed'
 
 const QUICK_SEEDS = Array.from({ length: 20 }, (_, index) => index + 1)
@@ -10,6 +10,6 @@ beforeAll(async () => {
 })
 afterAll(() => server.stop())
 
-test.each(QUICK_SEEDS)('seed %i keeps every invariant under faults', async (seed) => {
+it.each(QUICK_SEEDS)('keeps every invariant under the faults of seed %i', async (seed) => {
   await expect(runSeed(server, seed)).resolves.toContainEqual(expect.stringMatching(/^round: /))
 })

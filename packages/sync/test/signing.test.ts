@@ -1,0 +1,258 @@
+import type { AgreementBody, RecordEntry } from '@kinpact/api'
+import { verifyRecordExport } from '@kinpact/protocol'
+import { describe, expect, it } from 'vitest'
+import {
+  alterResponses,
+  dropAllRequests,
+  dropResponses,
+  replaceResponses,
+  runBeforeRequest,
+} from './support/interceptors'
+import { advanceClockPast, restartPhone } from './support/phone'
+import {
+  ANA,
+  createAgreedRound,
+  createDecidedRound,
+  createSealedRound,
+  forgeDocument,
+} from './support/rounds'
+
+/** Every option is feasible for two such members, and all options tie. */
+const TIED_ANSWERS = { capacity: { money: 3000_00, days: 10, room: true }, grades: [] }
+
+describe('startSigning', () => {
+  it('is for the organizer during the reveal window', async () => {
+    const { ana, ben, roundId } = await createDecidedRound()
+
+    expect(await ana.getRound(roundId)).toHaveProperty('nextAction', 'start_signing')
+    await expect(ben.startSigning(roundId)).rejects.toHaveProperty('code', 'action_unavailable')
+  })
+
+  it('is for any committed member after the reveal window', async () => {
+    const { ben, round } = await createDecidedRound()
+
+    advanceClockPast(round.revealWindowEnd)
+
+    expect(await ben.startSigning(round.id)).toHaveProperty('signingStatus', 'can_sign')
+  })
+
+  it('is for any committed member if the organizer did not commit', async () => {
+    const { ben, roundId } = await createDecidedRound([null, TIED_ANSWERS, TIED_ANSWERS])
+
+    expect(await ben.startSigning(roundId)).toHaveProperty('signingStatus', 'can_sign')
+  })
+
+  it('records any one of the tied options', async () => {
+    const { ana, ben, round } = await createDecidedRound([TIED_ANSWERS, TIED_ANSWERS])
+    const chosenOptionId = round.snapshot.options[2]!.id
+
+    await ana.startSigning(round.id, { chosenOptionId })
+
+    expect(await ben.syncRound(round.id)).toMatchObject({
+      agreementSummary: { chosenOptionId },
+      signingStatus: 'can_sign',
+    })
+  })
+
+  it('refuses an option that did not win', async () => {
+    const { ana, round } = await createDecidedRound()
+
+    await expect(
+      ana.startSigning(round.id, { chosenOptionId: round.snapshot.options[0]!.id }),
+    ).rejects.toHaveProperty('code', 'invalid_input')
+  })
+
+  it('refuses a review date that does not exist', async () => {
+    const { ana, roundId } = await createDecidedRound()
+
+    await expect(ana.startSigning(roundId, { reviewDate: '2027-02-30' })).rejects.toHaveProperty(
+      'code',
+      'invalid_input',
+    )
+  })
+
+  it('normalizes the note', async () => {
+    const { ana, roundId } = await createDecidedRound()
+
+    const { record } = await ana.startSigning(roundId, { note: ' First\r\nSecond ' })
+
+    expect(record.agreement?.note).toBe('First\nSecond')
+  })
+
+  it('does not sign an agreement again when someone else was first', async () => {
+    const { ana, ben, round } = await createDecidedRound()
+    advanceClockPast(round.revealWindowEnd)
+    ben.setInterceptor(runBeforeRequest('POST records', () => ana.startSigning(round.id)))
+
+    const { record } = await ben.startSigning(round.id, { note: 'Typed note' })
+
+    expect(ben.listBodies('POST records')).toHaveLength(1)
+    expect(record.discardedEntries).toMatchObject([
+      { cause: 'agreement_exists', body: { note: 'Typed note' } },
+    ])
+  })
+
+  it('says so when the server refuses the agreement', async () => {
+    const { ana, roundId } = await createDecidedRound()
+    ana.setInterceptor(
+      replaceResponses('POST records', () =>
+        Response.json({ code: 'forbidden', message: '' }, { status: 403 }),
+      ),
+    )
+
+    expect(await ana.startSigning(roundId)).toMatchObject({
+      signingStatus: 'can_start',
+      record: { discardedEntries: [{ cause: 'refused' }] },
+    })
+  })
+})
+
+describe('signRecord', () => {
+  it('seals one verifiable chain from simultaneous signatures', async () => {
+    const { ana, phones, roundId } = await createAgreedRound()
+
+    await Promise.all(phones.map((phone) => phone.signRecord(roundId)))
+
+    expect(await ana.syncRound(roundId)).toHaveProperty('state', 'sealed')
+    expect(verifyRecordExport(await ana.client.exportRecord(roundId))).toMatchObject({
+      ok: true,
+      isSealed: true,
+    })
+  })
+
+  it('is queued while offline', async () => {
+    const { ben, roundId } = await createAgreedRound()
+    ben.setInterceptor(dropAllRequests)
+
+    expect(await ben.signRecord(roundId)).toMatchObject({
+      signingStatus: 'queued',
+      hasQueuedWrites: true,
+    })
+  })
+
+  it('sends one entry for a double tap', async () => {
+    const { ben, roundId } = await createAgreedRound()
+
+    await Promise.all([ben.client.signRecord(roundId, 1), ben.client.signRecord(roundId, 1)])
+    await ben.syncRound(roundId)
+
+    expect(ben.listBodies('POST records')).toHaveLength(1)
+  })
+
+  it('asks for a new signature after a correction that the member has not read', async () => {
+    const { ana, ben, roundId } = await createAgreedRound()
+    ben.setInterceptor(
+      runBeforeRequest('POST records', () => ana.addCorrection(roundId, 'From March')),
+    )
+
+    expect(await ben.signRecord(roundId)).toMatchObject({
+      signingStatus: 'can_sign',
+      record: { discardedEntries: [{ cause: 'unread_correction' }] },
+    })
+  })
+
+  it.each<[string, (body: AgreementBody) => unknown]>([
+    ['other totals', (body) => body.result.totals.money++],
+    ['another name', (body) => (body.members[0]!.displayName = 'Other')],
+    [
+      'an option that did not win',
+      (body) =>
+        (body.chosenOptionId = Object.keys(body.result.feasible).find(
+          (id) => id !== body.chosenOptionId,
+        )!),
+    ],
+  ])('is not offered for a validly signed agreement with %s', async (_, alter) => {
+    const { ana, ben, roundId } = await createDecidedRound()
+    await ana.startSigning(roundId)
+    ben.setInterceptor(
+      alterResponses<{ entries: RecordEntry[] }>('GET records', ({ entries: [entry] }) => {
+        alter(entry!.body as AgreementBody)
+        forgeDocument(entry!, {}, ana)
+      }),
+    )
+
+    expect(await ben.syncRound(roundId)).toHaveProperty('signingStatus', 'mismatch')
+    await expect(ben.signRecord(roundId)).rejects.toHaveProperty('code', 'action_unavailable')
+  })
+})
+
+describe('acceptRoom', () => {
+  it('works after sealing', async () => {
+    const { ana, roundId } = await createSealedRound()
+
+    const round = await ana.acceptRoom(roundId)
+
+    expect(round).toMatchObject({
+      canAcceptRoom: false,
+      record: { roomProviderKey: round.members[0]!.publicKey },
+    })
+  })
+
+  it('is refused to a member who offered no room', async () => {
+    const { ben, roundId } = await createAgreedRound()
+
+    await expect(ben.acceptRoom(roundId)).rejects.toHaveProperty('code', 'action_unavailable')
+  })
+
+  it('tells the second of two members that the room is taken', async () => {
+    const { ana, ben, roundId } = await createAgreedRound([ANA, ANA, ANA])
+    ben.setInterceptor(runBeforeRequest('POST records', () => ana.acceptRoom(roundId)))
+
+    const { record, members } = await ben.acceptRoom(roundId)
+
+    expect(record).toMatchObject({
+      roomProviderKey: members[0]!.publicKey,
+      discardedEntries: [{ cause: 'room_taken' }],
+    })
+  })
+
+  it('still sends the signature that was queued behind a taken room', async () => {
+    const { ana, ben, roundId } = await createAgreedRound([ANA, ANA, ANA])
+    ben.setInterceptor(dropAllRequests)
+    await ben.acceptRoom(roundId)
+    await ben.signRecord(roundId)
+    await ana.acceptRoom(roundId)
+    const restartedBen = restartPhone(ben)
+
+    await restartedBen.syncRound(roundId)
+
+    expect(restartedBen.listBodies('POST records')).toMatchObject([{ body: { kind: 'signature' } }])
+  })
+})
+
+describe('addCorrection', () => {
+  it('appends one entry although its response is lost', async () => {
+    const { ben, roundId } = await createSealedRound()
+    ben.setInterceptor(dropResponses('POST records'))
+    await ben.addCorrection(roundId, 'From March')
+
+    const { record } = await restartPhone(ben).syncRound(roundId)
+
+    expect(record.entries.slice(4)).toMatchObject([
+      { signerName: 'Ben', entry: { body: { text: 'From March' } } },
+    ])
+    expect(record.queuedBodies).toEqual([])
+  })
+
+  it('appends one entry if a second tap comes after the first was sent', async () => {
+    const { ben, roundId } = await createAgreedRound()
+    await ben.addCorrection(roundId, 'From March')
+
+    await ben.client.addCorrection(roundId, { correctsSeq: 1, text: 'From March', readSeq: 1 })
+
+    expect((await ben.syncRound(roundId)).record.entries).toHaveLength(2)
+  })
+
+  it('keeps its discarded text until that is dismissed', async () => {
+    const { ana, ben, roundId } = await createAgreedRound()
+    ben.setInterceptor(
+      runBeforeRequest('POST records', () => ana.addCorrection(roundId, 'From March')),
+    )
+    const { record } = await ben.addCorrection(roundId, 'From April')
+
+    await ben.client.dismissDiscardedEntries(roundId)
+
+    expect(record.discardedEntries).toMatchObject([{ body: { text: 'From April' } }])
+    expect((await ben.getRound(roundId)).record.discardedEntries).toEqual([])
+  })
+})
