@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router'
+export { TabNavigator as default } from '@/widgets/tab-bar'

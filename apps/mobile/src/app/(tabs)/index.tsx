@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/pages/not-found'
+export { DecisionsScreen as default } from '@/pages/home'

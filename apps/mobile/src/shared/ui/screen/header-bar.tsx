@@ -16,6 +16,8 @@ interface HeaderBarProps {
   scrollOffset: SharedValue<number>
   hasBackButton: boolean
   action: ReactNode
+  /** The scroll offsets between which the title fades in. */
+  titleFadeOffsets?: number[]
 }
 
 /** Overlays the scroll view. Its background and title fade in as the large title scrolls under it. */
@@ -24,6 +26,7 @@ export function HeaderBar({
   scrollOffset,
   hasBackButton,
   action,
+  titleFadeOffsets = TITLE_FADE_OFFSETS,
 }: HeaderBarProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
@@ -31,7 +34,7 @@ export function HeaderBar({
     opacity: interpolate(scrollOffset.get(), BACKGROUND_FADE_OFFSETS, [0, 1], 'clamp'),
   }))
   const titleStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), TITLE_FADE_OFFSETS, [0, 1], 'clamp'),
+    opacity: interpolate(scrollOffset.get(), titleFadeOffsets, [0, 1], 'clamp'),
   }))
 
   return (

@@ -1,0 +1,2 @@
+export { DecisionsScreen } from './ui/decisions-screen'
+export { RecordsScreen } from './ui/records-screen'
