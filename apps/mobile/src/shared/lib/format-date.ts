@@ -3,10 +3,13 @@ import { useDevicePreferences, type DevicePreferences } from '@/shared/services'
 
 const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' } as const
 const DATE_FIELDS = { year: 'numeric', month: 'long', day: 'numeric' } as const
+const DEADLINE_FIELDS = { weekday: 'long', month: 'long', day: 'numeric', ...TIME_FIELDS } as const
 
 const DATE_FORMATS = {
   /** Friday, January 15 at 6:00 PM */
-  deadline: { weekday: 'long', month: 'long', day: 'numeric', ...TIME_FIELDS },
+  deadline: DEADLINE_FIELDS,
+  /** Friday, January 15 at 6:00 PM EST, for a message that may be read in another time zone. */
+  zonedDeadline: { ...DEADLINE_FIELDS, timeZoneName: 'short' },
   /** Jan 16, 2027, 9:12 AM */
   timestamp: { ...DATE_FIELDS, month: 'short', ...TIME_FIELDS },
   /** January 16, 2027 */

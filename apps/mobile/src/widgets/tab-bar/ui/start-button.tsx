@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 import { useCreateDecision } from '@/features/create-decision'
-import { ActionError, ActionSheet, Button, Icon, Sheet, type SheetAction } from '@/shared/ui'
+import { ActionSheet, ErrorSheet, Icon, type SheetAction } from '@/shared/ui'
 
 export function StartButton(): ReactNode {
-  const { t } = useTranslation(['home', 'common'])
+  const { t } = useTranslation('home')
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const createDecision = useCreateDecision()
 
@@ -44,14 +44,11 @@ export function StartButton(): ReactNode {
         actions={actions}
         onClose={() => setIsMenuOpen(false)}
       />
-      <Sheet
-        isOpen={createDecision.isError}
+      <ErrorSheet
         title={t('start.failureTitle')}
+        error={createDecision.error}
         onClose={createDecision.reset}
-      >
-        <ActionError error={createDecision.error} />
-        <Button label={t('common:close')} variant="secondary" onPress={createDecision.reset} />
-      </Sheet>
+      />
     </>
   )
 }
