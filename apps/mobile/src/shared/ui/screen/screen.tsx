@@ -1,19 +1,17 @@
 import { useState, type ReactNode, type Ref } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useDevicePreferences } from '@/shared/services'
-import { Heading, Text } from '../text'
 import { HEADER_BAR_HEIGHT, HeaderBar } from './header-bar'
+import { PinnedFooter, useCanPinFooter } from './pinned-footer'
+import { ScreenTitle } from './screen-title'
 import { useRefreshControl } from './use-refresh-control'
 import { useScrollOffset } from './use-scroll-offset'
 
-/** Below this window height, divided by the font scale, a pinned footer crowds the content out. */
-const MIN_PINNED_FOOTER_HEIGHT = 400
 /** Keeps a focused field's hint or error visible above the footer. */
 const FOCUSED_FIELD_MARGIN = 56
 
@@ -45,12 +43,11 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets()
-  const scaledHeight = useWindowDimensions().height / useDevicePreferences().fontScale
+  const canPinFooter = useCanPinFooter()
   const { scrollOffset, handleScroll } = useScrollOffset()
   const refreshControl = useRefreshControl(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
-  const hasPinnedFooter =
-    Boolean(footer) && (isFooterAlwaysPinned || scaledHeight >= MIN_PINNED_FOOTER_HEIGHT)
+  const hasPinnedFooter = Boolean(footer) && (isFooterAlwaysPinned || canPinFooter)
 
   return (
     <View testID={testID} className="flex-1 bg-background">
@@ -72,29 +69,16 @@ export function Screen({
         scrollEventThrottle={16}
       >
         <View className="grow gap-3.5 px-gutter pt-1 pb-6">
-          {title !== undefined && (
-            <View className="gap-0.5">
-              <Heading variant="title">{title}</Heading>
-              {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
-            </View>
-          )}
+          {title !== undefined && <ScreenTitle title={title} subtitle={subtitle} />}
           {children}
           {!hasPinnedFooter && footer}
         </View>
       </KeyboardAwareScrollView>
       {hasPinnedFooter && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            className="border-t border-border bg-background"
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View
-              className="gap-2.5 px-gutter py-3"
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            >
-              {footer}
-            </View>
-          </View>
+          <PinnedFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </PinnedFooter>
         </KeyboardStickyView>
       )}
     </View>
