@@ -1,11 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { createMembers, createTestCommitment } from '../test/round-fixture'
-import {
-  findCommitmentSetFailure,
-  hashCommitmentSet,
-  listSenderKeys,
-  sumReceivedShares,
-} from './commitment-set'
+import { findCommitmentSetFailure, hashCommitmentSet, sumReceivedShares } from './commitment-set'
 
 const members = createMembers(3)
 const [firstMember, secondMember, thirdMember] = members
@@ -71,15 +66,6 @@ describe('hashCommitmentSet', () => {
     expect(hashCommitmentSet([recommitment, ...commitments.slice(1)])).not.toBe(
       hashCommitmentSet(commitments),
     )
-  })
-})
-
-describe('listSenderKeys', () => {
-  it('lists the member and the later committers', () => {
-    expect(listSenderKeys(commitments, secondMember.publicKey)).toEqual([
-      secondMember.publicKey,
-      thirdMember.publicKey,
-    ])
   })
 })
 

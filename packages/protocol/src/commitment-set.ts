@@ -44,15 +44,8 @@ export function hashCommitmentSet(
   return hashCanonicalJson(signatures)
 }
 
-/** Returns the members who addressed a share to `ownKey`, that member included. */
-export function listSenderKeys(commitments: readonly Commitment[], ownKey: string): string[] {
-  return commitments
-    .filter((commitment) => isAddressedTo(commitment, ownKey))
-    .map((commitment) => commitment.memberKey)
-}
-
 /**
- * Decrypts and adds the shares addressed to `ownKey`. `shareKeys` must cover `listSenderKeys`.
+ * Decrypts and adds the shares addressed to `ownKey`. `shareKeys` must cover their senders.
  * Returns null if a share does not decrypt. No curve operation.
  */
 export function sumReceivedShares(

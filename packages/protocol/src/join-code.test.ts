@@ -35,7 +35,9 @@ describe('parseJoinCode', () => {
     'Our decision "CARE2027" needs everyone.\nJoin code: 7KQ4 M2XD\nDeadline: June 2027',
     'Tap "Join with code" then type 7KQ4 M2XD when prompted',
     '[15/01/2027, 18:00] Asha: join with 7KQ4 M2XD when ready',
-    'the code is 7kq4-m2xd, thanks',
+    'Choose "Join with code", type 7KQ4 M2XD',
+    'the code is 7kq4 m2xd, thanks',
+    'I tried 7kq4-m2xd just now',
     'बैठक का कोड 7KQ4M2XD है',
   ])('finds the code in %j', (text) => {
     expect(parseJoinCode(text)).toBe('7KQ4M2XD')

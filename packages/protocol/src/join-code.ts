@@ -46,9 +46,10 @@ function selectOnlyCode(candidates: string[]): string | null {
   return otherCodes.every((otherCode) => otherCode === code) ? code : null
 }
 
-/** Rejects "code tomorrow". About 5% of codes have no digit; those must be written as issued. */
+/** Rejects "tomorrow" and "then 7KQ4". The 5% of codes with no digit must be written as issued. */
 function isPlausibleAfterLabel(candidate: string): boolean {
-  return mixesLettersAndDigits(candidate) || CROCKFORD_CODE.test(candidate.replace(/[ -]/g, ''))
+  if (CROCKFORD_CODE.test(candidate.replace(/[ -]/g, ''))) return true
+  return mixesLettersAndDigits(candidate) && candidate === candidate.toLowerCase()
 }
 
 /** Rejects words, numbers, "June 2027" and "with 7KQ4". */

@@ -1,5 +1,5 @@
-import { ed25519 } from '@noble/curves/ed25519.js'
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js'
+import { ed25519 } from './curve'
 import type { GenerateRandomBytes } from './random'
 
 /** An Ed25519 key pair in hex. Store both halves, so that loading it takes no curve operation. */

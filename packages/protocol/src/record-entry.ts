@@ -48,9 +48,9 @@ export function findRecordEntryFailure(
  * The signer rule. Any committed member may write the agreement, because only the server can
  * check when the organizer's priority ends.
  */
-export function isRecordEntryAllowed(
-  { body, signerKey }: Pick<RecordEntry, 'body' | 'signerKey'>,
-  { round, committedMemberKeys, previousEntries }: Omit<RecordContext, 'prevHash'>,
+function isRecordEntryAllowed(
+  { body, signerKey }: RecordEntry,
+  { round, committedMemberKeys, previousEntries }: RecordContext,
 ): boolean {
   const agreement = body.kind === 'agreement' ? body : getAgreement(previousEntries)
   if (!agreement || !committedMemberKeys.includes(signerKey)) return false

@@ -7,10 +7,10 @@ import type {
   RoundDocument,
   UnsignedRequest,
 } from '@kinpact/api'
-import { ed25519 } from '@noble/curves/ed25519.js'
 import { hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js'
 import { base64 } from '@scure/base'
 import { encodeCanonicalJson, hashBytes } from './canonical-json'
+import { ed25519 } from './curve'
 import type { KeyPair } from './keys'
 
 export type SignedDocument = RoundDocument | Commitment | GradesDocument | PartialSum | RecordEntry
