@@ -1,0 +1,39 @@
+import type { RoundDetails } from '@kinpact/sync'
+import { i18n } from '@/shared/i18n'
+import { getEntryTitle } from './entry-text'
+
+export interface Correction {
+  seq: number
+  authorKey: string
+  authorName: string
+  createdAt: string
+  /** Names the corrected entry. */
+  targetLabel: string
+  text: string
+}
+
+export function listCorrections(round: RoundDetails): Correction[] {
+  return round.record.entries.flatMap(({ entry, signerName }) => {
+    const { seq, signerKey, createdAt, body } = entry
+    if (body.kind !== 'correction') return []
+    return {
+      seq,
+      authorKey: signerKey,
+      authorName: signerName,
+      createdAt,
+      targetLabel: describeCorrectionTarget(round, body.correctsSeq),
+      text: body.text,
+    }
+  })
+}
+
+export function describeCorrectionTarget(
+  { record, snapshot }: RoundDetails,
+  correctsSeq: number,
+): string {
+  const target = record.entries[correctsSeq - 1]
+  return i18n.t('record:corrections.target', {
+    seq: correctsSeq,
+    entry: target ? getEntryTitle(target, snapshot) : '',
+  })
+}

@@ -1,0 +1,50 @@
+import type { RecordFlag, RoundDetails, VerifiedRecordEntry } from '@kinpact/sync'
+import { useRecyclingState } from '@shopify/flash-list'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable } from 'react-native'
+import { getEntryTitle } from '@/entities/record'
+import { useFormatDate } from '@/shared/lib/format-date'
+import { EntryDetails } from './entry-details'
+import { EntryHeader, FlagCause } from './entry-header'
+
+interface HeldEntryProps {
+  round: RoundDetails
+  verifiedEntry: VerifiedRecordEntry
+  flag: RecordFlag | undefined
+}
+
+export function HeldEntry({ round, verifiedEntry, flag }: HeldEntryProps): ReactNode {
+  const { t } = useTranslation('record')
+  const formatDate = useFormatDate()
+  const { seq, body, createdAt } = verifiedEntry.entry
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [seq])
+
+  const status = flag ? 'flagged' : 'verified'
+  const title = getEntryTitle(verifiedEntry, round.snapshot)
+  const time = formatDate(createdAt, 'timestamp')
+  const caption = body.kind === 'agreement' ? `${verifiedEntry.signerName} · ${time}` : time
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={[title, caption, t(`entry.${status}`)].join(', ')}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        testID={`record-entry-${seq}`}
+        className="active:opacity-60"
+      >
+        <EntryHeader
+          status={status}
+          title={title}
+          preview={body.kind === 'correction' && !isExpanded ? body.text : undefined}
+          caption={caption}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        />
+      </Pressable>
+      {flag && <FlagCause flag={flag} record={round.record} />}
+      {isExpanded && <EntryDetails round={round} verifiedEntry={verifiedEntry} />}
+    </>
+  )
+}
