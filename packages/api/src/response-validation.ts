@@ -9,7 +9,8 @@ const SURROGATE = /[\ud800-\udfff]/
  * one was added to a signed document.
  */
 export function isValidBody<Body>(body: unknown, schema: z.ZodType<Body>): body is Body {
-  return schema.safeParse(body).success && hasCanonicalForm(body, MAX_JSON_DEPTH)
+  // On Hermes, compiling a validator takes milliseconds and does not make it faster.
+  return schema.safeParse(body, { jitless: true }).success && hasCanonicalForm(body, MAX_JSON_DEPTH)
 }
 
 /** `JSON.parse` accepts lone surrogates and 1e999, on which hashing a document would throw. */

@@ -58,8 +58,8 @@ export function createTransport(
   }
 
   function synchronizeClock(body: unknown): void {
-    const receipt = writeReceiptSchema.safeParse(body)
-    if (receipt.success) serverClock.setOffsetMs(Date.parse(receipt.data.serverTime) - clock.now())
+    if (!isValidBody(body, writeReceiptSchema)) return
+    serverClock.setOffsetMs(Date.parse(body.serverTime) - clock.now())
   }
 
   const sendOnce: SendRequest = async (schema, operation) => {
