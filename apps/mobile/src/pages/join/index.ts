@@ -1,0 +1,1 @@
+export { JoinScreen } from './ui/join-screen'
