@@ -1,1 +1,32 @@
-export const declare = {} as const
+export const declare = {
+  title: 'Your answers',
+  subtitle: 'Zero is an answer too.',
+  capacityHeading: 'What can you give?',
+  private: 'Private',
+  money: 'Money a month',
+  days: 'Days a month in person',
+  room: 'I can offer a room',
+  privacyLink: 'How this stays private',
+  gradesHeading: 'How good is each option?',
+  gradesHint: 'Grades stay hidden until the deadline. After it they are not secret.',
+  monthlyCost: '{{amount}} a month',
+  gradeLabel: 'Grade for {{name}}',
+  gradeRequired: 'Choose a grade for this option.',
+  costsLink: 'See the full costs',
+  draftNotSaved: 'These answers could not be saved, so they will be lost if you leave.',
+  commit: 'Commit',
+  confirmation: {
+    title: 'Commit these answers?',
+    description:
+      'You cannot change them afterwards. Committing is not yet agreeing: you see the result first, then choose whether to sign.',
+    confirm: 'Commit answers',
+    cancel: 'Keep editing',
+  },
+  yes: 'Yes',
+  no: 'No',
+  lockedTitle: 'Your answers are locked',
+  lockedDescription: 'They arrived in time and cannot be changed.',
+  summaryHeading: 'What you can give',
+  summaryGradesHeading: 'Your grades',
+  goToRound: 'Go to the round',
+} as const

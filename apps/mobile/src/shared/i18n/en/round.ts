@@ -32,6 +32,24 @@ export const round = {
     offlineDescription: 'This is what your phone last saw. It catches up by itself.',
     failureTitle: 'Not up to date',
   },
+  queuedAnswers: {
+    beforeDeadline:
+      'Your answers are locked on this phone. They count only if they are sent before the deadline, so keep Kinpact open while you are online.',
+    afterDeadline:
+      'Your phone has not heard whether your answers arrived before the deadline. Go online to find out.',
+  },
+  closed: {
+    too_late:
+      'Your answers did not arrive before the round closed, so they are not counted. You can still read any result your family reaches.',
+    not_answered: 'The time to answer is over. You can still read any result your family reaches.',
+  },
+  reinstall: {
+    title: 'You answered before reinstalling',
+    beforeDeadline:
+      'What you said you can give still counts. Your grades are no longer on this phone, so they are left out.',
+    afterDeadline:
+      'What you said you can give still counts. Your grades count only if your phone had added its piece before you reinstalled.',
+  },
   keyLost: {
     title: 'This phone has lost its key',
     description:

@@ -1,0 +1,1 @@
+export { DeclareScreen } from './ui/declare-screen'
