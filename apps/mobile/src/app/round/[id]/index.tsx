@@ -1,0 +1,1 @@
+export { RoundStatusScreen as default } from '@/pages/round-status'

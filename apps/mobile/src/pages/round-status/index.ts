@@ -1,0 +1,1 @@
+export { RoundStatusScreen } from './ui/round-status-screen'
