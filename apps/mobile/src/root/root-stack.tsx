@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useCSSVariable, useUniwind } from 'uniwind'
+import { useReminders } from '@/features/reminders'
 import { useSyncTriggers } from './use-sync-triggers'
 
 export function RootStack(): ReactNode {
@@ -11,6 +12,7 @@ export function RootStack(): ReactNode {
   const isMotionReduced = useReducedMotion()
   const baseTheme = isDark ? DarkTheme : DefaultTheme
   useSyncTriggers()
+  useReminders()
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>

@@ -1,1 +1,5 @@
+export * from './model/reconcile-reminders'
+export { useNotificationPermission } from './model/use-notification-permission'
+export * from './model/use-reminders'
+export * from './ui/allow-reminders-button'
 export * from './ui/reminder-prompt'
