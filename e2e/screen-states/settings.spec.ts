@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test'
+import { captureState } from '../support/capture-state'
+import { pressButton } from '../support/device'
+
+const SCREEN = 'screen-settings'
+const path = '/settings'
+
+captureState(SCREEN, 'reminders-allowed', async ({ openDevice }) => {
+  const page = await openDevice({ path, config: { notificationPermission: 'granted' } })
+  await page.getByLabel('Your name').fill('अनन्या शर्मा 🌻')
+  await pressButton(page, 'Save name')
+  await expect(page.getByText(/^Saved\./)).toBeVisible()
+  return page
+})
+
+captureState(SCREEN, 'reminders-denied', async ({ openDevice }) => {
+  const page = await openDevice({ path, config: { notificationPermission: 'denied' } })
+  await expect(page.getByText('Your phone blocks these reminders')).toBeVisible()
+  return page
+})
+
+captureState(SCREEN, 'name-too-long', async ({ openDevice }) => {
+  const page = await openDevice({ path })
+  await page.getByLabel('Your name').fill('Maria de los Angeles Fernandez de la Torre')
+  await pressButton(page, 'Save name')
+  await expect(page.getByText('Use at most 40 characters.')).toBeVisible()
+  return page
+})
