@@ -1,0 +1,9 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
+import type { Clipboard } from '@/shared/services'
+
+export const clipboard: Clipboard = {
+  readText: () => getStringAsync(),
+  async writeText(text) {
+    await setStringAsync(text)
+  },
+}
