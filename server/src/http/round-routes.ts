@@ -1,4 +1,5 @@
 import { Router, type Request, type Response } from 'express'
+import { ApiError } from '../domain/api-error.js'
 import type { CreateRoundRequest } from '../domain/documents.js'
 import { joinRound } from '../service/join-round.js'
 import { isRoundStored, openRound } from '../service/open-round.js'
@@ -54,12 +55,12 @@ export function createRoundRoutes(context: ServiceContext, rateLimits: RateLimit
   })
 
   router.get('/rounds/:id/partials', async (request, response) => {
-    const offset = Number(request.query.offset ?? 0)
+    const offset = parseCountParameter(request, 'offset')
     response.json(await listPartialSums(context, getRoundRequest(request, response), offset))
   })
 
   router.get('/rounds/:id/records', async (request, response) => {
-    const afterSeq = Number(request.query.after ?? 0)
+    const afterSeq = parseCountParameter(request, 'after')
     const entries = await listRecordEntries(context, getRoundRequest(request, response), afterSeq)
     response.json({ entries })
   })
@@ -69,6 +70,14 @@ export function createRoundRoutes(context: ServiceContext, rateLimits: RateLimit
 
 function getRoundRequest(request: Request<{ id: string }>, response: Response): RoundRequest {
   return { roundId: request.params.id, senderKey: response.locals.senderKey }
+}
+
+/** The validator checks the range, but its coercion also lets "Infinity" through. */
+function parseCountParameter(request: Request, name: string): number {
+  const text = String(request.query[name] ?? 0)
+  if (!/^\d+$/.test(text))
+    throw new ApiError('invalid_request', `${name} must be a decimal integer.`)
+  return Number(text)
 }
 
 function sendWriteResult(response: Response, { isCreated, body }: WriteResult<unknown>): void {
