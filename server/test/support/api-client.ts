@@ -9,6 +9,8 @@ import { createRequestHeaders, type Signer } from './signer.js'
 /** A running server whose clock stands still until it is set. */
 export interface TestTarget {
   port: number
+  /** Sent as X-Forwarded-For, as a proxy would. */
+  forwardedFor?: string
   getTime(): Date
   setTime(now: Date | number): Promise<void>
 }
@@ -29,11 +31,12 @@ export interface TestResponse<Body = unknown> {
 
 /** Sends an unsigned request, and checks the response against openapi.yaml. */
 export async function sendRequest<Body>(
-  { port }: Pick<TestTarget, 'port'>,
+  { port, forwardedFor }: Pick<TestTarget, 'port' | 'forwardedFor'>,
   { method, path, body, headers }: TestRequest,
 ) {
   const bytes = encodeBody(body)
   const outgoing = request({ host: '127.0.0.1', port, method, path, headers })
+  if (forwardedFor) outgoing.setHeader('X-Forwarded-For', forwardedFor)
   if (bytes) outgoing.setHeader('Content-Length', bytes.length)
   const [incoming] = await once(outgoing.end(bytes), 'response')
   return readResponse<Body>(incoming, { method, path })

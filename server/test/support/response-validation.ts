@@ -12,7 +12,8 @@ export function validateResponse(method: string, path: string, status: number, b
     new RegExp(`^${candidate.replace(/\{\w+\}/, '[^/]+')}$`).test(pathname),
   )
   const operation = template && specification.paths[template][method.toLowerCase()]
-  if (!operation) return
+  // HTTP itself prescribes 304 for `If-None-Match: *`.
+  if (!operation || status === 304) return
 
   const response = operation.responses[status]
   if (!response) throw new Error(`${method} ${path} answered ${status}: ${JSON.stringify(body)}`)

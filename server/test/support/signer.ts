@@ -1,6 +1,8 @@
-import { generateKeyPairSync, sign } from 'node:crypto'
+import { createPrivateKey, createPublicKey, randomBytes, sign } from 'node:crypto'
 import canonicalize from 'canonicalize'
 import { hashBytes } from '../../src/domain/crypto.js'
+
+const ED25519_PKCS8_PREFIX = '302e020100300506032b657004220420'
 
 export interface Signer {
   publicKey: string
@@ -15,8 +17,13 @@ interface RequestToSign {
   now: Date
 }
 
-export function createSigner(displayName = 'Guest'): Signer {
-  const { publicKey, privateKey } = generateKeyPairSync('ed25519')
+export function createSigner(
+  displayName = 'Guest',
+  secretKey = randomBytes(32).toString('hex'),
+): Signer {
+  const key = Buffer.from(ED25519_PKCS8_PREFIX + secretKey, 'hex')
+  const privateKey = createPrivateKey({ key, format: 'der', type: 'pkcs8' })
+  const publicKey = createPublicKey(privateKey)
   return {
     publicKey: publicKey.export({ format: 'der', type: 'spki' }).subarray(-32).toString('hex'),
     displayName,

@@ -35,12 +35,9 @@ export async function createTestDatabase() {
   return database
 }
 
-/**
- * Runs the API in this process. On the shared database its timer finds no rounds, since it would
- * close those of other test files.
- */
-async function startServer(overrides: Environment = {}) {
-  const environment = {
+/** Limits and timeouts are raised, so that only a test that lowers one meets it. */
+export function buildEnvironment(overrides: Environment): Environment {
+  return {
     DATABASE_URL: inject('databaseUrl'),
     DATABASE_POOL_SIZE: '5',
     DATABASE_CONNECTION_TIMEOUT_MS: '30000',
@@ -49,10 +46,19 @@ async function startServer(overrides: Environment = {}) {
     MAX_FAILED_LOOKUPS_PER_HOUR: '1000000',
     ...overrides,
   }
+}
+
+/**
+ * Runs the API in this process. On the shared database its timer finds no rounds, since it would
+ * close those of other test files.
+ */
+async function startServer(overrides: Environment = {}) {
+  const environment = buildEnvironment(overrides)
   const logLines: string[] = []
   const logger = createLogger('info', { write: (line) => logLines.push(line) })
   const backend = await connectPostgresBackend(parseDatabaseConfig(environment), logger)
-  if (!overrides.DATABASE_URL) backend.repository.listDueRoundIds = async () => []
+  if (isSharedDatabase(environment.DATABASE_URL!))
+    backend.repository.listDueRoundIds = async () => []
 
   let time = START_TIME
   const clock = { now: () => time }
@@ -64,7 +70,6 @@ async function startServer(overrides: Environment = {}) {
     port: httpServer.port,
     logLines,
     eventBus: backend.eventBus,
-    checkDeadlines: api.checkDeadlines,
     getTime: clock.now,
     async setTime(now: Date | number) {
       time = new Date(now)
@@ -74,4 +79,8 @@ async function startServer(overrides: Environment = {}) {
       await backend.close()
     },
   }
+}
+
+function isSharedDatabase(databaseUrl: string) {
+  return new URL(databaseUrl).pathname === new URL(inject('databaseUrl')).pathname
 }

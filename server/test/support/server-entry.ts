@@ -1,0 +1,12 @@
+// The production server, with a clock that the parent process sets over IPC.
+import { runServer } from '../../src/run-server.js'
+
+let time = new Date()
+
+process.on('message', (now: number) => {
+  time = new Date(now)
+  process.send!(now)
+})
+process.channel!.unref()
+
+await runServer({ now: () => time })
