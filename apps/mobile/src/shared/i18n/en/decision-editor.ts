@@ -1,1 +1,52 @@
-export const decisionEditor = {} as const
+export const decisionEditor = {
+  title: 'Your decision',
+  saved: 'Draft · saved on this phone',
+  notSaved: 'Draft · not saved',
+  saveFailureTitle: 'Your last change is not saved',
+  titleLabel: 'What are you deciding?',
+  titleRequired: 'Say what you are deciding.',
+  period: 'Period',
+  periodSpokenLabel: 'Period in months',
+  periodUnit: 'months',
+  periodInvalid: 'Enter {{minimum}} to {{maximum}} whole months.',
+  currency: {
+    label: 'Currency',
+    spokenLabel: 'Currency: {{currency}}',
+    search: 'Search',
+    searchPlaceholder: 'Name or code',
+    notConverted: 'Your amounts are not converted.',
+    noMatch: 'No currency matches. Try its three-letter code, like EUR.',
+    tooManyDecimals: '{{currency}} has no decimals. First round the amounts in “{{name}}”.',
+    tooLarge: 'An amount is too large for {{currency}}. First lower it in “{{name}}”.',
+  },
+  options: {
+    heading: 'Options',
+    usage: '{{optionCount}} of {{maximum}}',
+    noneHint:
+      'Write down each arrangement your family is considering. You need {{minimum}} to {{maximum}}.',
+    oneHint: 'Add one more, so there is something to choose between.',
+    fullHint: 'A decision holds up to {{maximum}} options.',
+    add: 'Add option',
+    presenceDays_one: '{{count}} day a month',
+    presenceDays_other: '{{count}} days a month',
+    roomNeeded: 'needs a room',
+    perMonth: 'a month',
+  },
+  compareCosts: 'Compare costs',
+  rerun: {
+    title: 'This replaces the earlier round',
+    description: 'Once you open this round, the earlier one ends and everyone answers again.',
+  },
+  copy: { title: 'This is a copy', description: 'The original is still in Decisions.' },
+  menu: {
+    open: 'More actions',
+    title: 'This draft',
+    duplicate: 'Duplicate',
+    duplicateDescription: 'Make a copy to try other figures.',
+    duplicateFailureTitle: 'The copy could not be made',
+    delete: 'Delete draft',
+    deleteTitle: 'Delete this draft?',
+    deleteDescription:
+      'The draft and its options will be removed from this phone. This cannot be undone.',
+  },
+} as const

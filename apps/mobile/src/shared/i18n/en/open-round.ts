@@ -1,1 +1,30 @@
-export const openRound = {} as const
+export const openRound = {
+  title: 'Open the round',
+  submit: 'Open round',
+  sending: 'Opening…',
+  tooFewOptions: {
+    title: 'Add at least 2 options',
+    description: 'Your family needs something to choose between.',
+    action: 'Back to the draft',
+  },
+  name: {
+    label: 'Your name',
+    hint: 'Your relatives see this name.',
+    required: 'Enter the name your family knows you by.',
+  },
+  deadline: {
+    heading: 'How long to answer?',
+    choices: { oneDay: '1 day', threeDays: '3 days', oneWeek: '1 week', custom: 'Pick a time' },
+    pickerTitle: 'Answers close',
+    summary: 'Answers close {{deadline}}',
+    hint: 'After that, everyone who answered opens Kinpact once more, within a day.',
+  },
+  freeze: {
+    title: 'Your {{optionCount}} options will be fixed',
+    description: 'The title, period, figures and deadline cannot be edited once the round is open.',
+  },
+  invite: {
+    title: 'Next, you get a code to share',
+    description: 'Only people with that code can join.',
+  },
+} as const

@@ -1,0 +1,1 @@
+export { DecisionEditorScreen } from './ui/decision-editor-screen'

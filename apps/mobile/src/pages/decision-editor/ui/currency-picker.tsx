@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Heading, IconButton, SplitRow } from '@/shared/ui'
+import { CurrencyList, type CurrencyListProps } from './currency-list'
+
+interface CurrencyPickerProps extends CurrencyListProps {
+  isOpen: boolean
+  onClose(): void
+}
+
+/** Fills the screen, because a bottom sheet has no space for both the keyboard and the results. */
+export function CurrencyPicker({ isOpen, onClose, ...listProps }: CurrencyPickerProps): ReactNode {
+  const { t } = useTranslation(['decisionEditor', 'common'])
+  const insets = useSafeAreaInsets()
+  const isMotionReduced = useReducedMotion()
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('currency.label')}
+      visible={isOpen}
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      onRequestClose={onClose}
+    >
+      <View
+        className="flex-1 bg-background"
+        style={{ paddingTop: insets.top }}
+        onAccessibilityEscape={onClose}
+      >
+        <SplitRow className="px-gutter py-2">
+          <Heading variant="headline">{t('currency.label')}</Heading>
+          <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+        </SplitRow>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <CurrencyList {...listProps} />
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  )
+}
