@@ -1,0 +1,1 @@
+export { OpenRoundScreen as default } from '@/pages/open-round'

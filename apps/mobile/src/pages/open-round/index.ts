@@ -1,0 +1,1 @@
+export { OpenRoundScreen } from './ui/open-round-screen'
