@@ -36,7 +36,7 @@ export function toStoredView(view: RoundView): StoredView {
   return { joinCode, revealWindowEnd, state, stalledReason, nextJoinCode, recordCount, members }
 }
 
-/** Only the view decides whether a commit counted, since its response may have been lost. */
+/** After a refusal or a lost response, only the view decides whether a commit counted. */
 function settleCommit(round: StoredRound): Partial<StoredRound> {
   const { commit, entries } = round.outbox
   if (!commit) return {}

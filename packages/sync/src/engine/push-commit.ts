@@ -18,15 +18,9 @@ export async function pushCommit(session: RoundSession): Promise<boolean> {
 
   const refusal = await catchRefusal(session.api.publishCommitment(commitment))
   // The view does not show a recommit. `commitment_locked` means that an earlier attempt is stored.
-  if (commit.isRecommit && (refusal === null || refusal === 'commitment_locked')) {
-    const recipientCount = commitment.shares.length
-    await session.updateRound(({ outbox: { entries } }) => ({
-      outbox: { entries },
-      recipientCount,
-    }))
-    return false
-  }
-  return true
+  const isStored = refusal === null || (commit.isRecommit && refusal === 'commitment_locked')
+  if (isStored) await confirmCommit(session, commitment)
+  return !isStored
 }
 
 /** Builds fresh shares for the members who have committed by now. */
@@ -64,6 +58,15 @@ async function prepareCommitment(
     encryptedSecrets: session.mergeSecrets(current, { shareKeys }),
   }))
   return commitment
+}
+
+function confirmCommit(session: RoundSession, { memberKey, shares }: Commitment): Promise<void> {
+  return session.updateRound(({ outbox: { entries }, view }) => {
+    const members = view.members.map((member) =>
+      member.publicKey === memberKey ? { ...member, hasCommitted: true } : member,
+    )
+    return { outbox: { entries }, view: { ...view, members }, recipientCount: shares.length }
+  })
 }
 
 /** The stored answers are corrupt, so the member has to give them again. */
