@@ -25,9 +25,9 @@ export function createEnvironment(server: DevServer, seed: number): Environment 
   const network = createNetwork(random, trafficLog)
 
   // A round's cost grows with the square of its size, so most families are small.
-  const familySize = random.generateBoolean(0.2)
+  const familySize = random.generateBoolean(0.1)
     ? random.generateInteger(1, MAX_FAMILY_SIZE)
-    : random.generateInteger(2, 4)
+    : random.pickItem([2, 2, 3, 3, 3, 4])
   const phones: Phone[] = Array.from({ length: familySize }, (_, index) =>
     createPhone({
       apiUrl: server.url,

@@ -57,12 +57,12 @@ async function playRound(
   round: RoundDetails,
 ): Promise<RoundDetails | undefined> {
   const { server, random } = environment
-  await playTurns(environment, round, random.generateInteger(3, 7))
+  await playTurns(environment, round, random.generateInteger(3, 6))
   const earlySuccessor = random.generateBoolean(0.05) && (await rerunRound(environment, round.id))
   if (earlySuccessor) return earlySuccessor
 
   server.clock.set(new Date(round.deadline))
-  await playTurns(environment, round, random.pickItem([1, 4, 10, 14]))
+  await playTurns(environment, round, random.pickItem([1, 4, 8, 12]))
   if (random.generateBoolean(0.4)) {
     server.clock.set(new Date(round.revealWindowEnd))
     await playTurns(environment, round, random.generateInteger(1, 5))
@@ -102,6 +102,7 @@ async function playTurn(
 
   const round = await client.getRound(id)
   if (!round) {
+    await client.syncAllRounds()
     const { rounds } = await client.listDecisions()
     const previousRound = rounds.find(({ successor }) => successor?.joinCode === joinCode)
     if (previousRound) return client.joinSuccessor(previousRound.id)
@@ -109,7 +110,7 @@ async function playTurn(
   }
   const isOptionalTurn = random.generateBoolean(round.canAcceptRoom ? 0.6 : 0.25)
   if (isOptionalTurn) return performOptionalAction(phone, round, random)
-  return (await performNextAction(phone, round, random)) || client.syncAllRounds()
+  return (await performNextAction(phone, round, random)) || client.syncRound(id)
 }
 
 async function rerunRound(
