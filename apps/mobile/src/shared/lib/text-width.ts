@@ -14,7 +14,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 
 /** In ems, for Outfit's bold weight with tabular figures. */
 function getGlyphWidth(character: string): number {
-  if (/[\s.,'’]/.test(character)) return 0.3
+  if (/[\s.,'’il]/.test(character)) return 0.3
   if (/[\da-z$€£]/.test(character)) return 0.6
   return 0.8
 }
