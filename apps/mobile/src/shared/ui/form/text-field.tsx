@@ -64,7 +64,7 @@ export function TextField({
           placeholderTextColorClassName="accent-muted-foreground"
           textAlignVertical={layout === 'paragraph' ? 'top' : 'center'}
           className={cn(
-            'min-h-12 min-w-0 flex-1 px-0 py-3.5 text-foreground outline-none',
+            'min-h-12 min-w-0 flex-1 px-0 py-3.5 text-foreground outline-0',
             layout === 'paragraph' && 'min-h-28',
             className,
           )}

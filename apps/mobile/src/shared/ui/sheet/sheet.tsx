@@ -47,7 +47,7 @@ export function Sheet({
           role="button"
           aria-label={t('close')}
           onPress={onClose}
-          className="grow outline-none"
+          className="grow outline-0"
           style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT }}
         />
         <View
