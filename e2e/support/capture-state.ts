@@ -5,7 +5,7 @@ import { configureDevice, getScreen } from './device'
 import { test, type TestFixtures } from './fixtures'
 import { findLayoutFaults } from './layout-faults'
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots')
+export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots')
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } }
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } }

@@ -1,1 +1,53 @@
-export const costs = {} as const
+export const costs = {
+  title: 'Costs',
+  period_one: 'Over {{count}} month',
+  period_other: 'Over {{count}} months',
+  components: {
+    monthly: 'Monthly cost',
+    travel: 'Travel',
+    foodStay: 'Food and stay',
+    lostEarnings: 'Lost earnings',
+    upfront: 'Upfront',
+  },
+  columns: { firstMonthCost: 'First month', laterMonthCost: 'Later months', totalCost: 'Total' },
+  rate: {
+    monthly: '{{amount}} a month',
+    daily_one: '{{amount}} a day, {{count}} day a month',
+    daily_other: '{{amount}} a day, {{count}} days a month',
+    once: 'Once, in the first month',
+  },
+  labelledFigure: '{{label}}: {{value}}',
+  chartHint: 'Tap an option to see what makes up its cost.',
+  frozen: 'These figures are fixed, so that everyone answers on the same ones.',
+  presence: 'Someone is there',
+  presenceDays_one: '{{count}} day a month',
+  presenceDays_other: '{{count}} days a month',
+  room: 'A room',
+  roomNeeded: 'Needed',
+  roomNotNeeded: 'Not needed',
+  sharePdf: 'Share as PDF',
+  allZero: {
+    title: 'Every amount is zero',
+    description:
+      'There are no costs to compare, but the options may still differ in days and room.',
+  },
+  noOptions: {
+    title: 'No options yet',
+    description: 'Add the arrangements you are considering, and compare their costs here.',
+    action: 'Add option',
+  },
+  invalidPeriod: {
+    title: 'Choose a period first',
+    description: 'Costs are added up over a period of {{minimum}} to {{maximum}} months.',
+    action: 'Set the period',
+  },
+  document: {
+    fileNamePrefix: 'Kinpact costs',
+    overline: 'Cost breakdown',
+    untitled: 'Untitled decision',
+    subtitle: '{{period}} · Amounts in {{currency}} · As of {{date}}',
+    option: 'Option',
+    summary: 'Side by side',
+    details: 'Each option in detail',
+  },
+} as const

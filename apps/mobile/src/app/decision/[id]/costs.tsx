@@ -1,0 +1,1 @@
+export { DraftCostsScreen as default } from '@/pages/cost-breakdown'

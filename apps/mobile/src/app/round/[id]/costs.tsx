@@ -1,0 +1,1 @@
+export { RoundCostsScreen as default } from '@/pages/cost-breakdown'

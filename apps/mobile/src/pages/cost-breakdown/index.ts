@@ -1,0 +1,2 @@
+export { DraftCostsScreen } from './ui/draft-costs-screen'
+export { RoundCostsScreen } from './ui/round-costs-screen'
