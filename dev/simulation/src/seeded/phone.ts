@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000
 const CLOCK_SKEWS_MS = [0, 0, 3, -10, 10, -600, 3000].map((minutes) => minutes * MINUTE_MS)
 
 /** What the person did in one round. It is the truth against which the phones are checked. */
-export interface RoundHistory {
+interface RoundHistory {
   answers?: Answers
   isCommitAcknowledged: boolean
   consentedReasons: ConsentReason[]

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, vi } from 'vitest'
 import { WebSocket as NodeWebSocket } from 'ws'
 import type { ClientEvent } from '../../src'
 
-export interface SentRequest {
+interface SentRequest {
   /** The method and the last path segment, such as `POST partials`. A round view is `GET view`. */
   route: string
   url: string
