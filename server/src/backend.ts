@@ -23,7 +23,7 @@ export async function connectPostgresBackend(
   config: DatabaseConfig,
   logger: Logger,
 ): Promise<Backend> {
-  await assertMigrated(config)
+  await assertMigrated(config.url)
   const pool = createPool(config, logger)
   const eventBus = new PostgresEventBus(getClientConfig(config), logger)
   await eventBus.connect()

@@ -1,5 +1,4 @@
 import { describe, expect, inject, it, onTestFinished } from 'vitest'
-import { parseDatabaseConfig } from '../src/config.js'
 import { assertMigrated, migrateDatabase } from '../src/database/migrations.js'
 import { startHttpServer } from '../src/http/http-server.js'
 import { startDatabaseProxy } from './support/database-proxy.js'
@@ -7,10 +6,10 @@ import { startProcess } from './support/server-process.js'
 import { createEmptyDatabase } from './support/temporary-database.js'
 import { startTestServer } from './support/test-server.js'
 
-async function createEmptyDatabaseConfig() {
+async function createEmptyDatabaseUrl() {
   const database = await createEmptyDatabase(inject('databaseUrl'))
   onTestFinished(database.drop)
-  return parseDatabaseConfig({ DATABASE_URL: database.url })
+  return database.url
 }
 
 describe('start-up', () => {
@@ -30,7 +29,7 @@ describe('start-up', () => {
   )
 
   it('asks for the migrations of an empty database', async () => {
-    await expect(assertMigrated(await createEmptyDatabaseConfig())).rejects.toThrow(
+    await expect(assertMigrated(await createEmptyDatabaseUrl())).rejects.toThrow(
       'Run `npm run migrate`.',
     )
   })
@@ -46,10 +45,10 @@ describe('start-up', () => {
 
 describe('migrations', () => {
   it('succeed when several instances start them at once', async () => {
-    const config = await createEmptyDatabaseConfig()
+    const databaseUrl = await createEmptyDatabaseUrl()
 
-    await Promise.all(Array.from({ length: 4 }, () => migrateDatabase(config)))
+    await Promise.all(Array.from({ length: 4 }, () => migrateDatabase(databaseUrl)))
 
-    await expect(assertMigrated(config)).resolves.toBeUndefined()
+    await expect(assertMigrated(databaseUrl)).resolves.toBeUndefined()
   })
 })

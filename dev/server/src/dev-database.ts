@@ -21,6 +21,6 @@ export function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 export async function prepareDevDatabase(): Promise<string> {
   const url = getDatabaseUrl()
   await createDatabase(url, decodeURIComponent(new URL(url).pathname.slice(1)))
-  await migrateDatabase(parseDatabaseConfig({ DATABASE_URL: url }))
+  await migrateDatabase(url)
   return url
 }

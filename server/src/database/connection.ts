@@ -5,6 +5,7 @@ import { StartupError } from '../startup-error.js'
 
 /** The extra time for which the driver waits, so that PostgreSQL's own timeout normally fires first. */
 const QUERY_TIMEOUT_MARGIN_MS = 1000
+const MAINTENANCE_CONNECTION_TIMEOUT_MS = 30_000
 
 export function getClientConfig(config: DatabaseConfig): pg.ClientConfig {
   return {
@@ -30,12 +31,12 @@ export function createPool(config: DatabaseConfig, logger: Logger): pg.Pool {
 
 /** Runs start-up or maintenance `work` on its own connection, with no statement timeout. */
 export async function runWithConnection<Result>(
-  { url, connectionTimeoutMs }: DatabaseConfig,
+  databaseUrl: string,
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({
-    connectionString: url,
-    connectionTimeoutMillis: connectionTimeoutMs,
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: MAINTENANCE_CONNECTION_TIMEOUT_MS,
   })
   // The running query rejects with the same error.
   client.on('error', () => {})

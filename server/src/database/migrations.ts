@@ -3,7 +3,6 @@ import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import type pg from 'pg'
-import type { DatabaseConfig } from '../config.js'
 import { StartupError } from '../startup-error.js'
 import { runWithConnection } from './connection.js'
 
@@ -13,15 +12,15 @@ const MIGRATION_CONFIG = {
 const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations'
 
 /** Concurrent calls run one after another: the advisory lock lasts until the connection closes. */
-export function migrateDatabase(config: DatabaseConfig): Promise<void> {
-  return runWithConnection(config, async (client) => {
+export function migrateDatabase(databaseUrl: string): Promise<void> {
+  return runWithConnection(databaseUrl, async (client) => {
     await client.query("select pg_advisory_lock(hashtext('kinpact_migrations'))")
     await migrate(drizzle(client), MIGRATION_CONFIG)
   })
 }
 
-export async function assertMigrated(config: DatabaseConfig): Promise<void> {
-  const appliedCount = await runWithConnection(config, countAppliedMigrations)
+export async function assertMigrated(databaseUrl: string): Promise<void> {
+  const appliedCount = await runWithConnection(databaseUrl, countAppliedMigrations)
   if (appliedCount < readMigrationFiles(MIGRATION_CONFIG).length) {
     throw new StartupError(
       'The database in DATABASE_URL has pending migrations. Run `npm run migrate`.',

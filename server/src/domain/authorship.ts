@@ -4,13 +4,21 @@ import type { MemberDocument, RoundDocument } from './documents.js'
 
 type SignedDocument = RoundDocument | MemberDocument
 
-export async function assertAuthoredBy(document: SignedDocument, senderKey: string): Promise<void> {
+/**
+ * Returns the error, so that a caller can verify before it takes a lock and still refuse in the
+ * protocol's order: after existence and membership.
+ */
+export async function findAuthorshipError(
+  document: SignedDocument,
+  senderKey: string,
+): Promise<ApiError | undefined> {
   if (getAuthorKey(document) !== senderKey) {
-    throw new ApiError('forbidden', "The document's author must be the request key.")
+    return new ApiError('forbidden', "The document's author must be the request key.")
   }
   if (!(await verifySignature(document, senderKey))) {
-    throw new ApiError('invalid_signature', 'The document signature is invalid.')
+    return new ApiError('invalid_signature', 'The document signature is invalid.')
   }
+  return undefined
 }
 
 function getAuthorKey(document: SignedDocument): string {

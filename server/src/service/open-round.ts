@@ -1,5 +1,5 @@
 import { ApiError } from '../domain/api-error.js'
-import { assertAuthoredBy } from '../domain/authorship.js'
+import { findAuthorshipError } from '../domain/authorship.js'
 import type { CreateRoundRequest, RoundView } from '../domain/documents.js'
 import { validateNewMember, validateRoundDocument } from '../domain/input-rules.js'
 import { generateJoinCode } from '../domain/join-code.js'
@@ -13,6 +13,7 @@ import type { ServiceContext, WriteResult } from './service-context.js'
 interface Opening {
   request: CreateRoundRequest
   senderKey: string
+  authorshipError: ApiError | undefined
   previousRound?: Round
   now: Date
 }
@@ -24,17 +25,19 @@ export async function openRound(
 ): Promise<WriteResult<RoundView>> {
   validateRoundDocument(request.round)
   validateNewMember(senderKey, request.displayName)
+  const authorshipError = await findAuthorshipError(request.round, senderKey)
+  const opening = { request, senderKey, authorshipError }
 
   const { previousRoundId } = request.round
   if (!previousRoundId) {
     return context.repository.runTransaction((transaction) =>
-      storeRound(transaction, { request, senderKey, now: context.clock.now() }),
+      storeRound(transaction, { ...opening, now: context.clock.now() }),
     )
   }
 
   return runWithRoundLock(context, previousRoundId, async (lock) => {
     const { round: previousRound, now, transaction } = lock
-    const result = await storeRound(transaction, { request, senderKey, previousRound, now })
+    const result = await storeRound(transaction, { ...opening, previousRound, now })
     if (result.isCreated) {
       await saveRound(lock, { round: { ...previousRound, nextJoinCode: result.body.joinCode } })
     }
@@ -50,9 +53,9 @@ async function storeRound(
   transaction: RoundTransaction,
   opening: Opening,
 ): Promise<WriteResult<RoundView>> {
-  const { request, senderKey, previousRound, now } = opening
+  const { request, senderKey, authorshipError, previousRound, now } = opening
   if (previousRound) requireMember(previousRound, senderKey)
-  await assertAuthoredBy(request.round, senderKey)
+  if (authorshipError) throw authorshipError
 
   const storedRound = await transaction.findRound(request.round.id)
   if (storedRound?.document.signature === request.round.signature) {

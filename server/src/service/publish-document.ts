@@ -1,5 +1,5 @@
 import { ApiError } from '../domain/api-error.js'
-import { assertAuthoredBy } from '../domain/authorship.js'
+import { findAuthorshipError } from '../domain/authorship.js'
 import { acceptCommitment } from '../domain/commitment-rules.js'
 import type { MemberDocument, WriteReceipt } from '../domain/documents.js'
 import { validatePartialSum, validateRecordEntry } from '../domain/input-rules.js'
@@ -17,10 +17,11 @@ export async function publishDocument(
 ): Promise<WriteResult<WriteReceipt>> {
   if (document.type === 'partial_sum') validatePartialSum(document)
   if (document.type === 'record_entry') validateRecordEntry(document)
+  const authorshipError = await findAuthorshipError(document, senderKey)
 
   return runWithRoundLock(context, roundId, async (lock) => {
     const author = requireMember(lock.round, senderKey)
-    await assertAuthoredBy(document, senderKey)
+    if (authorshipError) throw authorshipError
     if (document.roundId !== roundId) {
       throw new ApiError('invalid_request', 'roundId must be the ID in the path.')
     }

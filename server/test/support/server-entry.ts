@@ -7,6 +7,7 @@ process.on('message', (now: number) => {
   time = new Date(now)
   process.send!(now)
 })
+process.on('disconnect', () => process.exit(1))
 process.channel!.unref()
 
 await runServer({ now: () => time })

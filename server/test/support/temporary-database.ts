@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto'
 import type pg from 'pg'
-import { parseDatabaseConfig } from '../../src/config.js'
 import { runWithConnection } from '../../src/database/connection.js'
 import { migrateDatabase } from '../../src/database/migrations.js'
 import { StartupError } from '../../src/startup-error.js'
@@ -18,17 +17,13 @@ export async function createEmptyDatabase(serverUrl: string): Promise<TemporaryD
   return {
     name,
     url: replaceDatabaseName(serverUrl, name),
-    async drop() {
-      await runOnMaintenanceDatabase(serverUrl, (client) =>
-        client.query(`drop database if exists ${name} with (force)`),
-      )
-    },
+    drop: () => dropDatabase(serverUrl, name),
   }
 }
 
 export async function createMigratedDatabase(serverUrl: string): Promise<TemporaryDatabase> {
   const database = await createEmptyDatabase(serverUrl)
-  await migrateDatabase(parseDatabaseConfig({ DATABASE_URL: database.url }))
+  await migrateDatabase(database.url)
   return database
 }
 
@@ -45,12 +40,23 @@ export function createDatabase(serverUrl: string, name: string): Promise<void> {
   })
 }
 
-export function runOnMaintenanceDatabase<Result>(
+/** Avoids `with (force)`, which can fail for an ordinary role while autovacuum is connected. */
+function dropDatabase(serverUrl: string, name: string): Promise<void> {
+  return runOnMaintenanceDatabase(serverUrl, async (client) => {
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [name],
+    )
+    await client.query(`drop database if exists ${name}`)
+  })
+}
+
+function runOnMaintenanceDatabase<Result>(
   serverUrl: string,
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const url = replaceDatabaseName(serverUrl, 'postgres')
-  return runWithConnection(parseDatabaseConfig({ DATABASE_URL: url }), work)
+  return runWithConnection(url, work)
 }
 
 function replaceDatabaseName(serverUrl: string, name: string): string {
