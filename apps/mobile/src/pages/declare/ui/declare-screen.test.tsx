@@ -1,7 +1,8 @@
 import { ClientError } from '@kinpact/sync'
 import { buildRound, createServicesWithRound, OWN_ANSWERS, ROUND_ID } from '@test/fixtures'
-import { fillField, pressButton, pressElement, renderApp } from '@test/render-app'
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { fillField, flushUpdates, pressButton, pressElement, renderApp } from '@test/render-app'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { ScrollView } from 'react-native'
 
 const ROUND_URL = `/round/${ROUND_ID}`
@@ -78,6 +79,17 @@ describe('Declare & Grade: the form', () => {
 
     expect(screen.getByLabelText('Money a month')).toHaveDisplayValue('1,200')
     expect(screen.getByTestId('grade-1-VeryGood')).toBeChecked()
+  })
+
+  it('keeps the answers when a link opens the round above the form', async () => {
+    await renderDeclare()
+    await fillField('Money a month', '900')
+
+    act(() => router.navigate(ROUND_URL))
+    await flushUpdates()
+    await pressButton('Give your answers')
+
+    expect(screen.getByLabelText('Money a month')).toHaveDisplayValue('900')
   })
 
   it('says when the answers could not be saved', async () => {
