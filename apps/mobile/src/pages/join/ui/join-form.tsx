@@ -4,7 +4,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
-import { Button, Card, FormTextField, Screen } from '@/shared/ui'
+import { Button, FormTextField, Screen } from '@/shared/ui'
 import { describeCodeError, type CodeError } from '../model/code-error'
 import { useInvitation } from '../model/use-invitation'
 import { useJoinForm } from '../model/use-join-form'
@@ -58,6 +58,7 @@ export function JoinForm({ linkedCode }: { linkedCode: string }): ReactNode {
     submitForm(invitation.joinCode)
   }
 
+  const shownCodeError = codeError ?? (lookupError && describeCodeError(lookupError))
   return (
     <Screen
       testID="screen-join"
@@ -73,17 +74,16 @@ export function JoinForm({ linkedCode }: { linkedCode: string }): ReactNode {
         />
       }
     >
-      <Card>
-        <JoinCodeField
-          initialText={linkedCode}
-          error={codeError ?? (lookupError && describeCodeError(lookupError))}
-          hasPasteButton={!invitation}
-          onChange={handleCodeChange}
-          onPasteError={setCodeError}
-          onSubmit={handleFind}
-        />
-      </Card>
-      {invitation ? (
+      <JoinCodeField
+        initialText={linkedCode}
+        error={shownCodeError}
+        hasPasteButton={!invitation}
+        onChange={handleCodeChange}
+        onPasteError={setCodeError}
+        onSubmit={handleFind}
+      />
+      {!invitation && !shownCodeError && <JoinIntroduction />}
+      {invitation && (
         <>
           <InvitationCard invitation={invitation} />
           <FormTextField
@@ -97,8 +97,6 @@ export function JoinForm({ linkedCode }: { linkedCode: string }): ReactNode {
           />
           <FrozenOptions snapshot={invitation.snapshot} />
         </>
-      ) : (
-        <JoinIntroduction />
       )}
     </Screen>
   )

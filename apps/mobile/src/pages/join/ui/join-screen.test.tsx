@@ -133,7 +133,7 @@ describe('Join: links', () => {
 
     expect(screen.getByRole('heading', { name: SNAPSHOT.title })).toBeOnTheScreen()
     expect(screen.getByText('Ben invites you to decide')).toBeOnTheScreen()
-    expect(screen.getByText('Answer by Friday, January 15 at 6:00 PM your time')).toBeOnTheScreen()
+    expect(screen.getByText('Answer by Friday, January 15 at 6:00 PM')).toBeOnTheScreen()
     expect(screen.getByText('Move in with family')).toBeOnTheScreen()
     expect(screen.getByText('$25,800.00 over 12 months')).toBeOnTheScreen()
   })
