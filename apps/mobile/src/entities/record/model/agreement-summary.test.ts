@@ -20,8 +20,8 @@ function buildSummary(termOverrides = {}, round = buildSigningRound()) {
 
 function buildParagraph(termOverrides = {}, snapshotOverrides = {}) {
   const round = buildSigningRound([AGREEMENT], { snapshot: { ...SNAPSHOT, ...snapshotOverrides } })
-  const { prefix, optionName, suffix } = buildSummary(termOverrides, round).paragraph
-  return prefix + optionName + suffix
+  const { choice, requirements } = buildSummary(termOverrides, round)
+  return `${choice.prefix}${choice.optionName}${choice.suffix} ${requirements}`
 }
 
 describe('summarizeAgreement', () => {

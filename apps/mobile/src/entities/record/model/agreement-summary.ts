@@ -20,8 +20,10 @@ export interface SummaryFormatters {
 }
 
 export interface AgreementSummary {
-  /** One paragraph, split so that `optionName` can be emphasized. */
-  paragraph: { prefix: string; optionName: string; suffix: string }
+  /** Split so that `optionName` can be emphasized. */
+  choice: { prefix: string; optionName: string; suffix: string }
+  /** The money and days that the option takes. */
+  requirements: string
   /** Absent if the option needs no room. */
   room?: string
   review?: string
@@ -39,19 +41,21 @@ export function summarizeAgreement(
   const option = options.find(({ id }) => id === chosenOptionId)
   if (!option) return undefined
 
-  const monthCount = calculateUpfrontMonthCount(option, result.totals)
-  const sentences = [
+  const choiceSentences = [
     i18n.t('record:summary.choice', { option: OPTION_PLACEHOLDER, title }),
-    result.tiedOptionIds && i18n.t('record:summary.tie'),
-    describeCosts(option, periodMonths, formatAmount),
-    monthCount !== null && i18n.t('record:summary.upfrontMonths', { monthCount }),
-    option.presenceDays > 0 && i18n.t('record:summary.presence', { count: option.presenceDays }),
-    i18n.t('record:summary.cap'),
+    result.tiedOptionIds !== undefined && i18n.t('record:summary.tie'),
   ]
-  const [prefix = '', suffix = ''] = sentences.filter(Boolean).join(' ').split(OPTION_PLACEHOLDER)
+  const [prefix = '', suffix = ''] = joinSentences(choiceSentences).split(OPTION_PLACEHOLDER)
+  const monthCount = calculateUpfrontMonthCount(option, result.totals)
 
   return {
-    paragraph: { prefix, optionName: option.name, suffix },
+    choice: { prefix, optionName: option.name, suffix },
+    requirements: joinSentences([
+      describeCosts(option, periodMonths, formatAmount),
+      monthCount !== null && i18n.t('record:summary.upfrontMonths', { monthCount }),
+      option.presenceDays > 0 && i18n.t('record:summary.presence', { count: option.presenceDays }),
+      i18n.t('record:summary.cap'),
+    ]),
     room: option.roomNeeded ? describeRoom(round) : undefined,
     review:
       reviewDate &&
@@ -64,6 +68,10 @@ export function summarizeAgreement(
 export function isRoomUnassigned({ snapshot, record }: RoundDetails): boolean {
   const option = snapshot.options.find(({ id }) => id === record.agreement?.chosenOptionId)
   return option?.roomNeeded === true && record.roomProviderKey === undefined
+}
+
+function joinSentences(sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ')
 }
 
 function describeCosts(

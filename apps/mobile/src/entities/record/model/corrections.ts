@@ -1,4 +1,4 @@
-import type { RoundDetails } from '@kinpact/sync'
+import type { RoundDetails, RoundRecord } from '@kinpact/sync'
 import { i18n } from '@/shared/i18n'
 import { getEntryTitle } from './entry-text'
 
@@ -36,4 +36,10 @@ export function describeCorrectionTarget(
     seq: correctsSeq,
     entry: target ? getEntryTitle(target, snapshot) : '',
   })
+}
+
+export function isCorrected({ entries }: RoundRecord, seq: number): boolean {
+  return entries.some(
+    ({ entry: { body } }) => body.kind === 'correction' && body.correctsSeq === seq,
+  )
 }

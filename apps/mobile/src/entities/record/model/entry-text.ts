@@ -2,6 +2,8 @@ import type { RecordEntryBody, Snapshot } from '@kinpact/api'
 import type { VerifiedRecordEntry } from '@kinpact/sync'
 import { i18n } from '@/shared/i18n'
 
+export const AGREEMENT_SEQ = 1
+
 export function getEntryTitle(
   { entry: { body }, signerName }: VerifiedRecordEntry,
   snapshot: Snapshot,

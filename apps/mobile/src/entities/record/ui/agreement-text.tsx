@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { useFormatAmount } from '@/shared/lib/use-format-amount'
-import { InfoRow, Text } from '@/shared/ui'
+import { AmountText, InfoRow, Text } from '@/shared/ui'
 import { summarizeAgreement, type AgreementTerms } from '../model/agreement-summary'
 
 interface AgreementTextProps {
@@ -19,14 +19,15 @@ export function AgreementText({ round, terms }: AgreementTextProps): ReactNode {
   const summary = summarizeAgreement(round, terms, { formatAmount, formatDate })
   if (!summary) return null
 
-  const { paragraph, note, room, review } = summary
+  const { choice, requirements, note, room, review } = summary
   return (
     <View testID="agreement-summary" className="gap-3">
       <Text>
-        {paragraph.prefix}
-        <Text weight="semibold">{paragraph.optionName}</Text>
-        {paragraph.suffix}
+        {choice.prefix}
+        <Text weight="semibold">{choice.optionName}</Text>
+        {choice.suffix}
       </Text>
+      <AmountText>{requirements}</AmountText>
       {note !== undefined && (
         <View className="gap-0.5 rounded-control bg-muted p-3">
           <Text variant="caption">{t('summary.note')}</Text>

@@ -1,10 +1,8 @@
 import type { RoundRecord } from '@kinpact/sync'
 import { z } from 'zod'
-import { findTypedText } from '@/entities/record'
+import { AGREEMENT_SEQ, findTypedText } from '@/entities/record'
 import { i18n } from '@/shared/i18n'
 import { createTextSchema } from '@/shared/lib/field-schemas'
-
-const AGREEMENT_SEQ = 1
 
 export interface CorrectionValues {
   correctsSeq: number

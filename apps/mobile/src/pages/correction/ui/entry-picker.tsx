@@ -1,9 +1,8 @@
 import type { RoundDetails } from '@kinpact/sync'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Pressable, View } from 'react-native'
 import { getEntryTitle } from '@/entities/record'
-import { Button, ChoiceGroup, Icon, Sheet, Text } from '@/shared/ui'
+import { Button, ChoiceGroup, PickerField, Sheet } from '@/shared/ui'
 
 interface EntryPickerProps {
   round: RoundDetails
@@ -22,28 +21,19 @@ export function EntryPicker({ round, selectedSeq, onSelect }: EntryPickerProps):
   const selectedChoice = choices[selectedSeq - 1]
   if (!selectedChoice) return null
 
-  function handleOpen(): void {
-    Keyboard.dismiss()
-    setIsOpen(true)
-  }
-
   function handleSelect(value: string): void {
     setIsOpen(false)
     onSelect(Number(value))
   }
 
   return (
-    <View className="gap-1.5">
-      <Text variant="label">{t('correction.target')}</Text>
-      <Pressable
-        role="button"
-        onPress={handleOpen}
+    <>
+      <PickerField
+        label={t('correction.target')}
+        valueText={selectedChoice.label}
+        onOpen={() => setIsOpen(true)}
         testID="field-correctsSeq"
-        className="min-h-12 flex-row items-center gap-2 rounded-control border border-input bg-card p-3.5 active:bg-muted"
-      >
-        <Text className="flex-1">{selectedChoice.label}</Text>
-        <Icon name="chevron-down" size={18} />
-      </Pressable>
+      />
       <Sheet isOpen={isOpen} title={t('correction.target')} onClose={() => setIsOpen(false)}>
         <ChoiceGroup
           label={t('correction.target')}
@@ -55,6 +45,6 @@ export function EntryPicker({ round, selectedSeq, onSelect }: EntryPickerProps):
         />
         <Button label={t('common:cancel')} variant="secondary" onPress={() => setIsOpen(false)} />
       </Sheet>
-    </View>
+    </>
   )
 }

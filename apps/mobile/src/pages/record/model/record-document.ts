@@ -1,6 +1,6 @@
-import type { AgreementMember } from '@kinpact/api'
-import type { RoundDetails, RoundRecord } from '@kinpact/sync'
+import type { RoundDetails } from '@kinpact/sync'
 import {
+  countSignatures,
   getRecordStatus,
   getRecordStatusTitle,
   listCorrections,
@@ -13,6 +13,7 @@ import { i18n } from '@/shared/i18n'
 import type { DateFormatter } from '@/shared/lib/format-date'
 import { html, renderDocument, type Html } from '@/shared/lib/printable-document'
 import { formatHash } from './format-hash'
+import { RECORD_DOCUMENT_STYLE } from './record-document-style'
 import { describeFlag } from './record-items'
 
 const t = i18n.getFixedT(null, 'record')
@@ -25,30 +26,6 @@ const STATUS_CLASS_NAMES: Record<RecordStatus, string> = {
   flagged: 'panel warning',
 }
 
-const STYLE = html`<style>
-  .summary {
-    font-size: 12pt;
-    line-height: 1.5;
-  }
-  .note,
-  .correction {
-    margin: 10pt 0;
-  }
-  .correction {
-    padding-left: 10pt;
-    border-left: 2pt solid var(--primary);
-  }
-  ul {
-    margin: 8pt 0;
-    padding-left: 14pt;
-  }
-  footer {
-    margin-top: 18pt;
-    padding-top: 6pt;
-    border-top: 0.75pt solid var(--border);
-  }
-</style>`
-
 /** Returns the HTML of the record's PDF. `round` holds no member's capacity, so neither does this. */
 export function renderRecordDocument(
   round: RoundDetails,
@@ -60,26 +37,31 @@ export function renderRecordDocument(
     renderStatus(round),
     renderSummary(round, formatters),
     renderCorrections(listCorrections(round), formatDate),
-    renderSignatures(round.record, formatDate),
-    renderFinalHash(round.record),
+    renderSignatures(round, formatDate),
   ]
   return renderDocument({
     overline: t('document.overline'),
     title: round.snapshot.title,
     subtitle: t('document.subtitle', { date: formatDate(exportedAt, 'date') }),
-    style: STYLE,
+    style: RECORD_DOCUMENT_STYLE,
     content: html`${sections}`,
   })
 }
 
 function renderStatus(round: RoundDetails): Html {
   const status = getRecordStatus(round)
-  const flagLines = round.record.flags.map((flag) =>
+  const { entries, flags } = round.record
+  const finalHash = entries[entries.length - 1]?.hash ?? ''
+  const flagLines = flags.map((flag) =>
     t('document.flag', { seq: flag.seq, cause: describeFlag(flag, round.record) }),
   )
   return html`<div class="${STATUS_CLASS_NAMES[status]}">
     <h3>${getRecordStatusTitle(round)}</h3>
     ${[t(`document.status.${status}`), ...flagLines].map((line) => html`<p>${line}</p>`)}
+    <div class="final-hash">
+      <div>${t('document.finalHash', { seq: entries.length })}</div>
+      <code>${formatHash(finalHash)}</code>
+    </div>
   </div>`
 }
 
@@ -88,12 +70,13 @@ function renderSummary(round: RoundDetails, formatters: SummaryFormatters): Html
   const summary = agreement && summarizeAgreement(round, agreement, formatters)
   if (!summary || !entries[0]) return undefined
 
-  const { paragraph, note, room, review } = summary
+  const { choice, requirements, note, room, review } = summary
   const date = formatters.formatDate(entries[0].entry.createdAt, 'date')
-  return html`<h2>${t('document.agreement')}</h2>
+  const caption = t('document.author', { date, name: entries[0].signerName })
+  return html`${renderHeading(t('document.agreement'), caption)}
     <p class="summary">
-      ${paragraph.prefix}<strong><bdi>${paragraph.optionName}</bdi></strong
-      >${paragraph.suffix}
+      ${choice.prefix}<strong><bdi>${choice.optionName}</bdi></strong
+      >${choice.suffix} ${requirements}
     </p>
     <ul>
       ${[room, review].map((line) => line && html`<li>${line}</li>`)}
@@ -104,8 +87,7 @@ function renderSummary(round: RoundDetails, formatters: SummaryFormatters): Html
         <p class="secondary">${t('summary.note')}</p>
         <pre dir="auto">${note}</pre>
       </div>`
-    }
-    <p class="secondary">${t('document.author', { date, name: entries[0].signerName })}</p>`
+    }`
 }
 
 function renderCorrections(corrections: Correction[], formatDate: DateFormatter): Html | undefined {
@@ -121,17 +103,15 @@ function renderCorrections(corrections: Correction[], formatDate: DateFormatter)
         <p class="secondary">${targetLabel}</p>
       </div>`,
   )
-  return html`<h2>${t('corrections.heading')}</h2>
-    <p class="secondary" style="break-after: avoid">${t('document.correctionsHint')}</p>
-    ${blocks}`
+  return html`${renderHeading(t('corrections.heading'), t('document.correctionsHint'))}${blocks}`
 }
 
-function renderSignatures(record: RoundRecord, formatDate: DateFormatter): Html {
-  const signatures = record.entries.filter(({ entry }) => entry.body.kind === 'signature')
-  const hasNotSigned = ({ publicKey }: AgreementMember): boolean =>
-    !signatures.some(({ entry }) => entry.signerKey === publicKey)
+function renderSignatures(round: RoundDetails, formatDate: DateFormatter): Html {
+  const signatures = round.record.entries.filter(({ entry }) => entry.body.kind === 'signature')
+  const unsignedMembers = round.members.filter((member) => member.hasCommitted && !member.hasSigned)
+  const caption = t('status.signing', countSignatures(round))
 
-  return html`<h2>${t('document.signatures')}</h2>
+  return html`${renderHeading(t('document.signatures'), caption)}
     <table>
       <thead>
         <tr>
@@ -142,7 +122,7 @@ function renderSignatures(record: RoundRecord, formatDate: DateFormatter): Html 
       </thead>
       <tbody>
         ${signatures.map(({ entry, signerName }) => renderSignerRow(signerName, formatDate(entry.createdAt, 'timestamp'), entry.seq))}
-        ${record.agreement?.members.filter(hasNotSigned).map(({ displayName }) => renderSignerRow(displayName, t('document.notSigned')))}
+        ${unsignedMembers.map(({ displayName }) => renderSignerRow(displayName, t('document.notSigned')))}
       </tbody>
     </table>`
 }
@@ -155,12 +135,6 @@ function renderSignerRow(displayName: string, statusText: string, seq?: number):
   </tr>`
 }
 
-function renderFinalHash({ entries }: RoundRecord): Html {
-  const finalHash = entries[entries.length - 1]?.hash ?? ''
-  return html`<section class="unbreakable">
-    <h2>${t('document.finalHash')}</h2>
-    <p class="panel"><code>${formatHash(finalHash)}</code></p>
-    <p class="secondary">${t('document.finalHashHint', { seq: entries.length })}</p>
-    <footer class="secondary">${t('document.privacy')}</footer>
-  </section>`
+function renderHeading(title: string, caption: string): Html {
+  return html`<h2>${title} <span class="secondary">${caption}</span></h2>`
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { AgreementText, describeCorrectionTarget } from '@/entities/record'
+import { AGREEMENT_SEQ, AgreementText, describeCorrectionTarget } from '@/entities/record'
 import { Button, Text } from '@/shared/ui'
 import { formatHash } from '../model/format-hash'
 
@@ -21,7 +21,7 @@ export function EntryDetails({ round, verifiedEntry }: EntryDetailsProps): React
       <View className="gap-2 rounded-control border border-border p-3">
         <LabeledHash label={t('entry.hash', { seq })} hash={verifiedEntry.hash} />
         <LabeledHash
-          label={seq === 1 ? t('entry.roundHash') : t('entry.prevHash')}
+          label={seq === AGREEMENT_SEQ ? t('entry.roundHash') : t('entry.prevHash')}
           hash={prevHash}
         />
         <Text variant="secondary">{t('entry.hashHint')}</Text>

@@ -2,7 +2,7 @@ import type { RecordFlag, RoundRecord } from '@kinpact/sync'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useIsStackedLayout } from '@/shared/lib/use-is-stacked-layout'
-import { Icon, SplitRow, Text, type IconName } from '@/shared/ui'
+import { Icon, Pill, SplitRow, Text, type IconName } from '@/shared/ui'
 import { describeFlag } from '../model/record-items'
 
 const STATUS_ICONS = {
@@ -17,6 +17,7 @@ interface EntryHeaderProps {
   /** Truncated to two lines. */
   preview?: string
   caption?: string
+  badge?: string
   trailingIcon?: IconName
 }
 
@@ -25,6 +26,7 @@ export function EntryHeader({
   title,
   preview,
   caption,
+  badge,
   trailingIcon,
 }: EntryHeaderProps): ReactNode {
   const isStacked = useIsStackedLayout()
@@ -37,6 +39,11 @@ export function EntryHeader({
       <Text weight="semibold">{title}</Text>
       {preview !== undefined && <Text numberOfLines={2}>{preview}</Text>}
       {caption !== undefined && <Text variant="secondary">{caption}</Text>}
+      {badge !== undefined && (
+        <View className="items-start pt-1.5">
+          <Pill label={badge} />
+        </View>
+      )}
     </>
   )
 

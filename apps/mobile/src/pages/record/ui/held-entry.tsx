@@ -3,7 +3,7 @@ import { useRecyclingState } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
-import { getEntryTitle } from '@/entities/record'
+import { getEntryTitle, isCorrected } from '@/entities/record'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { EntryDetails } from './entry-details'
 import { EntryHeader, FlagCause } from './entry-header'
@@ -24,12 +24,13 @@ export function HeldEntry({ round, verifiedEntry, flag }: HeldEntryProps): React
   const title = getEntryTitle(verifiedEntry, round.snapshot)
   const time = formatDate(createdAt, 'timestamp')
   const caption = body.kind === 'agreement' ? `${verifiedEntry.signerName} · ${time}` : time
+  const badge = isCorrected(round.record, seq) ? t('entry.corrected') : undefined
 
   return (
     <>
       <Pressable
         role="button"
-        aria-label={[title, caption, t(`entry.${status}`)].join(', ')}
+        aria-label={[title, caption, badge, t(`entry.${status}`)].filter(Boolean).join(', ')}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         testID={`record-entry-${seq}`}
@@ -40,6 +41,7 @@ export function HeldEntry({ round, verifiedEntry, flag }: HeldEntryProps): React
           title={title}
           preview={body.kind === 'correction' && !isExpanded ? body.text : undefined}
           caption={caption}
+          badge={badge}
           trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         />
       </Pressable>

@@ -62,6 +62,14 @@ describe('Record Viewer', () => {
     expect(screen.getByTestId('record-flag')).toHaveTextContent(expectedText)
   })
 
+  it('marks the entry that a correction refers to', async () => {
+    await renderRecord(buildSealedRound([['Carla', { ...CORRECTION, correctsSeq: 2 }]]))
+
+    expect(screen.getByRole('button', { name: /Has a correction below/ })).toHaveTextContent(
+      /Ben signed/,
+    )
+  })
+
   it('expands an entry to its content and hashes', async () => {
     await renderRecord(buildSealedRound())
 

@@ -1,8 +1,14 @@
 import type { RoundDetails } from '@kinpact/sync'
 import type { ReactNode } from 'react'
-import { AgreementText, getRecordStatus, type AgreementTerms } from '@/entities/record'
+import {
+  AGREEMENT_SEQ,
+  AgreementText,
+  getRecordStatus,
+  isCorrected,
+  type AgreementTerms,
+} from '@/entities/record'
 import { i18n } from '@/shared/i18n'
-import { Card, Heading } from '@/shared/ui'
+import { Card, Heading, Pill, SplitRow } from '@/shared/ui'
 
 interface AgreementCardProps {
   round: RoundDetails
@@ -13,9 +19,14 @@ export function AgreementCard({ round, terms }: AgreementCardProps): ReactNode {
   if (!terms) return null
   return (
     <Card className="gap-2">
-      <Heading variant="label" weight="semibold" tone="muted">
-        {getHeading(round)}
-      </Heading>
+      <SplitRow>
+        <Heading variant="label" weight="semibold" tone="muted">
+          {getHeading(round)}
+        </Heading>
+        {isCorrected(round.record, AGREEMENT_SEQ) && (
+          <Pill label={i18n.t('record:entry.corrected')} />
+        )}
+      </SplitRow>
       <AgreementText round={round} terms={terms} />
     </Card>
   )

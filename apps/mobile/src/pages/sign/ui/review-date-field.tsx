@@ -6,10 +6,10 @@ import { startOfDay } from 'date-fns/startOfDay'
 import { useState, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
+import { View } from 'react-native'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { useServices } from '@/shared/services'
-import { Button, ErrorText, IconButton, Text } from '@/shared/ui'
+import { ErrorText, IconButton, PickerField, Text } from '@/shared/ui'
 import { convertToCalendarDate, type StartForm } from '../model/start-form'
 
 const INITIAL_OFFSET_MONTHS = 3
@@ -24,11 +24,6 @@ export function ReviewDateField({ control }: Pick<StartForm, 'control'>): ReactN
   const today = startOfDay(client.getServerTime())
   const hasDate = field.value !== ''
 
-  function handleOpen(): void {
-    Keyboard.dismiss()
-    setIsPickerOpen(true)
-  }
-
   function handleConfirm(date: Date): void {
     setIsPickerOpen(false)
     field.onChange(convertToCalendarDate(date))
@@ -36,24 +31,22 @@ export function ReviewDateField({ control }: Pick<StartForm, 'control'>): ReactN
 
   return (
     <View className="gap-1.5">
-      <Text variant="label">{t('start.reviewDate')}</Text>
-      <View className="flex-row items-center gap-2.5">
-        <Button
-          label={hasDate ? formatDate(field.value, 'calendarDate') : t('start.chooseDate')}
-          icon="calendar-outline"
-          variant="secondary"
-          className="flex-1 justify-start border border-input bg-card"
-          onPress={handleOpen}
-          testID="field-reviewDate"
-        />
-        {hasDate && (
-          <IconButton
-            icon="close"
-            label={t('start.removeDate')}
-            onPress={() => field.onChange('')}
-          />
-        )}
-      </View>
+      <PickerField
+        label={t('start.reviewDate')}
+        valueText={hasDate ? formatDate(field.value, 'calendarDate') : t('start.chooseDate')}
+        icon="calendar-outline"
+        action={
+          hasDate && (
+            <IconButton
+              icon="close"
+              label={t('start.removeDate')}
+              onPress={() => field.onChange('')}
+            />
+          )
+        }
+        onOpen={() => setIsPickerOpen(true)}
+        testID="field-reviewDate"
+      />
       <ErrorText message={fieldState.error?.message} />
       <Text variant="secondary">{t('start.reviewDateHint')}</Text>
       {isPickerOpen && (

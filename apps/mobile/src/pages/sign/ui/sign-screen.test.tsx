@@ -179,6 +179,15 @@ describe('the room question', () => {
     expect(client.acceptRoom).not.toHaveBeenCalled()
   })
 
+  it('keeps "Not now" after the member signs', async () => {
+    const { updateRound } = await renderSign(buildSigningRound())
+    await pressButton('Not now')
+
+    await updateRound(buildSigningRound([AGREEMENT, ['Ana', SIGNATURE]]))
+
+    expect(screen.getByText(/Nothing was sent/)).toBeOnTheScreen()
+  })
+
   it('shows a queued acceptance as not yet sent', async () => {
     await renderSign(
       buildSealedRound([], { canAcceptRoom: false, record: { queuedBodies: [ROOM_ACCEPTANCE] } }),

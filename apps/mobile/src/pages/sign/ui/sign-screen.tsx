@@ -38,6 +38,9 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
   const startForm = useStartForm(round)
   const state = getSignState(round)
   const discardedCount = round.record.discardedEntries.length
+  const hasSigned = round.signingStatus === 'signed'
+  // After signing it is the only open step, so it moves to the top. The key keeps its state.
+  const roomQuestion = <RoomQuestion key="room-question" round={round} />
 
   // A change is explained at the top, and the control that caused it may be far below.
   useEffect(() => {
@@ -59,6 +62,7 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
       <SignNotice round={round} state={state} />
       <SyncNotice />
       <DiscardedEntriesNotice round={round} />
+      {hasSigned && roomQuestion}
       {state === 'can_start' ? (
         <StartFields round={round} control={startForm.control} />
       ) : (
@@ -71,7 +75,7 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
         heading={t('record:corrections.heading')}
         corrections={listCorrections(round)}
       />
-      <RoomQuestion round={round} />
+      {!hasSigned && roomQuestion}
       {round.record.agreement && <SignerList round={round} />}
       {round.nextAction === undefined && <ReminderPrompt round={round} />}
       <SecondaryActions round={round} state={state} />

@@ -12,7 +12,7 @@ function renderStart(overrides = {}) {
 }
 
 async function pickReviewDate(date) {
-  await pressButton('Choose a date')
+  await pressButton(/Choose a date/)
   fireEvent(screen.getByTestId('date-picker'), 'confirm', date)
   await flushUpdates()
 }

@@ -26,6 +26,7 @@ export const record = {
     numbered: '{{seq}}. {{entry}}',
     verified: 'Verified',
     flagged: 'Flagged',
+    corrected: 'Has a correction below',
     rejected: 'Entry {{seq}} was not accepted',
     signatureContent: 'This signature covers the agreement and every entry above it.',
     roomContent: '{{name}} offered a room and agreed to provide it.',
@@ -111,7 +112,7 @@ export const record = {
   },
   document: {
     overline: 'Record of a family decision',
-    subtitle: 'Copy made on {{date}}',
+    subtitle: 'Copy made on {{date}}. It shows nobody’s own figures or part.',
     status: {
       signing: 'This record is not sealed. It is sealed once everyone who answered has signed.',
       sealed: 'Every entry was verified on the phone that made this copy.',
@@ -123,19 +124,15 @@ export const record = {
     flag: 'Entry {{seq}}: {{cause}}',
     agreement: 'The agreement',
     author: 'Entry 1, written on {{date}} by {{name}}',
-    correctionsHint:
-      'A correction is its author’s own statement. A signature covers only the entries before it.',
+    correctionsHint: 'A signature covers only the entries before it',
     entryNumber: 'Entry {{seq}}',
     signatures: 'Signatures',
     name: 'Name',
     signedAt: 'Signed',
     entry: 'Entry',
     notSigned: 'Not signed',
-    finalHash: 'Final fingerprint',
-    finalHashHint:
-      'The SHA-256 hash of entry {{seq}}, which covers every entry before it. Compare it with that entry on a relative’s phone.',
-    privacy:
-      'This record shows nobody’s own figures or part. Kinpact holds no money and tracks no debts.',
+    finalHash:
+      'Final fingerprint (SHA-256). A relative’s phone shows the same one for entry {{seq}}.',
   },
   correction: {
     title: 'Add correction',
@@ -160,6 +157,6 @@ export const record = {
     sealedDescription:
       'Deleting withdraws no signature. Export the record first if you may need it again.',
     stalledTitle: 'Your family may still be waiting for you',
-    stalledDescription: 'Once it is deleted here, this round can no longer be finished.',
+    stalledDescription: 'This round cannot be finished without the piece that your phone holds.',
   },
 } as const
