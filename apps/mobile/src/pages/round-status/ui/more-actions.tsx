@@ -8,7 +8,7 @@ import { Card, InfoRow } from '@/shared/ui'
 import { findMainAction } from '../model/round-actions'
 import { RoundLink } from './round-link'
 
-/** The available actions that the footer does not show. */
+/** The available actions that `MainActions` does not show. */
 export function MoreActions({ round }: { round: RoundDetails }): ReactNode {
   const { t } = useTranslation('roundStatus')
   const mainAction = findMainAction(round)

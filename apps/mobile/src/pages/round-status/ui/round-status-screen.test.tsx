@@ -143,8 +143,8 @@ describe('Round Status: progress', () => {
 
   it.each([
     ['2 of 3 have answered', ANSWERED, [/Ben.*Answered/, /Ana.*Answered/, /Carla.*Not yet/]],
-    ['1 of 2 pieces is in', REVEALING, [/Ben.*Piece added/, /Ana.*Not yet/, /Did not answer/]],
-    ['1 of 2 has signed', SIGNING, [/Ben.*Signed/, /Ana.*Not yet/, /Did not answer/]],
+    ['1 of 2 pieces is in', REVEALING, [/Ben.*Piece added/, /Ana.*Not yet/, /Carla.*No answer/]],
+    ['1 of 2 has signed', SIGNING, [/Ben.*Signed/, /Ana.*Not yet/, /Carla.*No answer/]],
   ])('ticks the members for "%s"', async (expectedSummary, round, expectedRows) => {
     await renderRoundStatus({ ...round, members: MEMBERS })
 
@@ -179,6 +179,12 @@ describe('Round Status: time', () => {
     await renderRoundStatus({ deadline }, { serverTime: '2027-01-13T14:10:00.000Z' })
 
     expect(screen.getByTestId('countdown')).toHaveTextContent('20 minutes')
+  })
+
+  it('shows no time left to a member whose answers came too late', async () => {
+    await renderRoundStatus({ state: 'revealing', answerStatus: 'too_late' })
+
+    expect(screen.queryByTestId('countdown')).toBeNull()
   })
 
   it('updates the countdown as time passes', async () => {

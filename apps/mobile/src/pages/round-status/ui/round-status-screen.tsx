@@ -10,15 +10,16 @@ import {
   useRound,
 } from '@/entities/round'
 import { ReminderPrompt } from '@/features/reminders'
+import { useIsStackedLayout } from '@/shared/lib/use-is-stacked-layout'
 import { useClient } from '@/shared/services'
 import { IconButton, QueryBoundary, Screen } from '@/shared/ui'
 import { getCurrentStep, hasMissedDeadline, isRoundWritable } from '../model/round-status'
+import { CodesCard } from './codes-card'
 import { CountdownCard } from './countdown-card'
+import { MainActions } from './main-actions'
 import { MembersCard } from './members-card'
 import { MoreActions } from './more-actions'
 import { RecommitNotice } from './recommit-notice'
-import { SafetyCodeCard } from './safety-code-card'
-import { StatusFooter } from './status-footer'
 import { StatusNotice } from './status-notice'
 import { VerificationProgress } from './verification-progress'
 
@@ -34,6 +35,8 @@ export function RoundStatusScreen(): ReactNode {
 function RoundStatusContent({ round }: { round: RoundDetails }): ReactNode {
   const { t } = useTranslation('roundStatus')
   const client = useClient()
+  // With large text, a footer would fill half the screen or follow up to 30 members.
+  const areActionsInline = useIsStackedLayout()
   const isOpen = round.state === 'open' && isRoundWritable(round)
   const isRevealing = round.state === 'revealing' && isRoundWritable(round)
 
@@ -51,23 +54,24 @@ function RoundStatusContent({ round }: { round: RoundDetails }): ReactNode {
           />
         )
       }
-      footer={<StatusFooter round={round} />}
+      footer={!areActionsInline && <MainActions round={round} />}
       onRefresh={() => client.syncRound(round.id)}
     >
       <ProgressSteps currentStep={getCurrentStep(round)} />
       {hasMissedDeadline(round) && <RoundClosedNotice round={round} />}
       {isOpen && <CountdownCard label={t('countdown.open')} endTime={round.deadline} />}
-      {isRevealing && (
+      {isRevealing && round.answerStatus === 'committed' && (
         <CountdownCard label={t('countdown.revealing')} endTime={round.revealWindowEnd} />
       )}
       <StatusNotice round={round} />
       <SyncNotice />
       <VerificationProgress roundId={round.id} />
       <ReinstallNotice round={round} />
+      {areActionsInline && <MainActions round={round} />}
       <ReminderPrompt round={round} />
       <MembersCard round={round} />
       <RecommitNotice round={round} />
-      <SafetyCodeCard safetyCode={round.safetyCode} />
+      <CodesCard round={round} />
       <MoreActions round={round} />
     </Screen>
   )

@@ -21,11 +21,13 @@ export const roundStatus = {
     },
     revealed: {
       title: 'Your piece is in',
-      description: 'The result appears once everyone who answered has opened Kinpact.',
+      description:
+        'The result appears once everyone who answered has opened Kinpact to add their piece.',
     },
     revealing: {
       title: 'The answers are being combined',
-      description: 'The result appears once everyone who answered has opened Kinpact.',
+      description:
+        'The result appears once everyone who answered has opened Kinpact to add their piece.',
     },
     too_few_members: {
       title: 'Too few people answered',
@@ -92,9 +94,10 @@ export const roundStatus = {
   },
   members: {
     heading: 'Family',
-    excluded: 'Did not answer',
+    excluded: 'No answer',
     hasCommitted: {
       done: 'Answered',
+      count_zero: 'No answers',
       count_one: '{{count}} of {{total}} has answered',
       count_other: '{{count}} of {{total}} have answered',
     },
@@ -113,6 +116,10 @@ export const roundStatus = {
     title: 'Safety code',
     description:
       'If a relative’s phone shows the same code, you both see the same options and people.',
+  },
+  joinCode: {
+    title: 'Join code',
+    description: 'Nobody new can join now. A relative who reinstalls Kinpact may need it.',
   },
   runAgain: {
     title: 'Need to start over?',

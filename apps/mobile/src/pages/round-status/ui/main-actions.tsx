@@ -7,7 +7,7 @@ import { ConsentButton } from './consent-button'
 import { RemindFamilyButton } from './remind-family-button'
 import { RoundLink } from './round-link'
 
-export function StatusFooter({ round }: { round: RoundDetails }): ReactNode {
+export function MainActions({ round }: { round: RoundDetails }): ReactNode {
   const reminderKind = findReminderKind(round)
   return (
     <>
