@@ -1,8 +1,7 @@
 import type { Currency } from '@kinpact/money'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { FlatList, Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/shared/lib/cn'
 import { Icon, Text, TextField } from '@/shared/ui'
@@ -23,16 +22,16 @@ export function CurrencyList({
 }: CurrencyListProps): ReactNode {
   const { t } = useTranslation('decisionEditor', { keyPrefix: 'currency' })
   const insets = useSafeAreaInsets()
-  const listRef = useRef<FlashListRef<Currency>>(null)
+  const listRef = useRef<FlatList<Currency>>(null)
   const [query, setQuery] = useState('')
 
   // The error is in the header, which may be scrolled out of view.
   useEffect(() => {
-    if (errorMessage) listRef.current?.scrollToTop({ animated: false })
+    if (errorMessage) listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [errorMessage])
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={searchCurrencies(query, selectedCode)}
       keyExtractor={({ code }) => code}
@@ -65,7 +64,6 @@ export function CurrencyList({
         </Text>
       }
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
     />
   )

@@ -102,6 +102,7 @@ describe('Decision Editor: a failed save', () => {
 
     await pressButton('Open round')
 
+    expect(screen.getByText('You can go on once your last change is saved.')).toBeOnTheScreen()
     expect(screen).toHavePathname(pathname)
   })
 

@@ -2,6 +2,7 @@ import { MIN_OPTION_COUNT } from '@kinpact/decision'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 import { Button, Columns, ErrorText } from '@/shared/ui'
 import type { DecisionFormModel } from '../model/use-decision-form'
 
@@ -18,10 +19,13 @@ export function EditorFooter({
 }: EditorFooterProps): ReactNode {
   const { t } = useTranslation(['decisionEditor', 'openRound'])
   const [hasTriedToOpen, setHasTriedToOpen] = useState(false)
+  const [hasTriedToNavigate, setHasTriedToNavigate] = useState(false)
+  const saveFailure = useStore(autosaveStore, (state) => state.failure)
   const hasTooFewOptions = optionCount < MIN_OPTION_COUNT
 
   /** The next screen reads the stored draft, so it must not open while a change is unsaved. */
   async function saveAndNavigate(screenName: 'costs' | 'open'): Promise<void> {
+    setHasTriedToNavigate(true)
     const isSaved = await autosaveStore.getState().saveDraft()
     if (isSaved) router.navigate(`/decision/${draftId}/${screenName}`)
   }
@@ -42,6 +46,7 @@ export function EditorFooter({
       {hasTriedToOpen && hasTooFewOptions && (
         <ErrorText message={t('openRound:tooFewOptions.title')} />
       )}
+      {hasTriedToNavigate && saveFailure && <ErrorText message={t('saveFirst')} />}
       <Columns>
         <Button
           label={t('compareCosts')}

@@ -17,7 +17,12 @@ export function describeRound(round: RoundSummary): string {
   return describeProgress(round)
 }
 
-export function describeSignatures(round: RoundSummary): string {
+/** A flagged record shows no count, since it may lack entries that this phone rejected. */
+export function describeRecord(round: RoundSummary): string {
+  return round.isRecordFlagged ? i18n.t('home:progress.failedCheck') : describeSignatures(round)
+}
+
+function describeSignatures(round: RoundSummary): string {
   const total = countMembers(round, 'hasCommitted')
   return round.state === 'sealed'
     ? i18n.t('home:progress.signedByAll', { total })

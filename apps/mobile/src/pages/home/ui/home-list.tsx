@@ -53,7 +53,7 @@ export function HomeList<Item extends { id: string }>({
           {query.isError && (
             <FailureState error={query.error} onRetry={() => void query.refetch()} />
           )}
-          {query.isSuccess && emptyState}
+          {query.isSuccess && query.data.unreadableIds.length === 0 && emptyState}
         </>
       }
       bottomInset={tabBarLayout.height}

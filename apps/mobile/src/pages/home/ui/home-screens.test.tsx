@@ -71,6 +71,16 @@ describe('Home: Decisions', () => {
     expect(screen.getByText('3 options · 12 months')).toBeOnTheScreen()
   })
 
+  it('does not claim to be empty when its only decision is unreadable', async () => {
+    const services = createTestServices()
+    await services.storage.setItem('kinpact.decision.corrupt', '{')
+
+    await renderApp('/', services)
+
+    expect(screen.getByText('1 decision cannot be read')).toBeOnTheScreen()
+    expect(screen.queryByText('No decisions yet')).toBeNull()
+  })
+
   it('says when the phone is offline', async () => {
     const services = createServicesWithRound(buildRound())
     jest.spyOn(services.client, 'getSyncStatus').mockReturnValue({ isOffline: true })
@@ -167,6 +177,19 @@ describe('Home: Decisions', () => {
     await pressElement(screen.getByText('Untitled decision'))
 
     expect(screen).toHavePathname(`/decision/${draftId}`)
+  })
+
+  it('ignores a layout event that arrives after its card was removed', async () => {
+    const { services, draftId } = await createServicesWithDraft()
+    await renderApp('/', services)
+    let cell = screen.getByTestId('draft-card')
+    while (!cell.props.onLayout) cell = cell.parent
+    const { onLayout } = cell.props
+
+    await services.client.deleteDraft(draftId)
+    await flushUpdates()
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 100 } } })).not.toThrow()
   })
 
   it('mounts only the cards near the viewport out of 200', async () => {

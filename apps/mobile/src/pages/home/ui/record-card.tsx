@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { memo, type ReactNode } from 'react'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { PressableCard, SplitRow, Text } from '@/shared/ui'
-import { describeSignatures } from '../model/card-descriptions'
+import { describeRecord } from '../model/card-descriptions'
 import type { RecordItem } from '../model/record-items'
 import { getRecordStatus } from '../model/round-status'
 import { CardBody } from './card-body'
@@ -24,7 +24,7 @@ export const RecordCard = memo(function RecordCard({ round }: { round: RecordIte
       </SplitRow>
       <CardBody title={snapshot.title}>
         <Text>{chosenOption?.name}</Text>
-        <Text variant="secondary">{describeSignatures(round)}</Text>
+        <Text variant="secondary">{describeRecord(round)}</Text>
       </CardBody>
       {round.hasQueuedWrites && (
         <SplitRow>

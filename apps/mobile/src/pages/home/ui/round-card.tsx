@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { useTimeRemaining } from '@/entities/round'
+import { useIsStackedLayout } from '@/shared/lib/use-is-stacked-layout'
 import { Card, Icon, Pill, SplitRow, Text } from '@/shared/ui'
 import { describeRound } from '../model/card-descriptions'
 import { getRoundStatus } from '../model/round-status'
@@ -59,9 +60,10 @@ function StatusRow({ round }: { round: RoundSummary }): ReactNode {
 function Countdown({ deadline }: { deadline: string }): ReactNode {
   const { t } = useTranslation('home')
   const duration = useTimeRemaining(deadline)
+  const isStacked = useIsStackedLayout()
   return (
     <View className="max-w-full flex-row items-center gap-1">
-      <Icon name="time-outline" size={16} tone="muted" />
+      {!isStacked && <Icon name="time-outline" size={16} tone="muted" />}
       <Text variant="secondary" className="shrink">
         {t('timeLeft', { duration })}
       </Text>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFormatDate } from '@/shared/lib/format-date'
-import { useServices } from '@/shared/services'
+import { useClient, useServices } from '@/shared/services'
 import { Card, ChoiceGroup, Divider, ErrorText, Heading, InfoRow } from '@/shared/ui'
 import {
   createPresetDeadline,
@@ -15,8 +15,7 @@ import type { OpeningValues } from '../model/opening-form'
 
 export function DeadlineField({ control }: { control: Control<OpeningValues> }): ReactNode {
   const { t } = useTranslation('openRound', { keyPrefix: 'deadline' })
-  const { client } = useServices()
-  const formatDate = useFormatDate()
+  const client = useClient()
   const { field, fieldState } = useController({ control, name: 'deadline' })
   const [isPickerOpen, setIsPickerOpen] = useState(false)
 
@@ -43,11 +42,7 @@ export function DeadlineField({ control }: { control: Control<OpeningValues> }):
       />
       <ErrorText message={fieldState.error?.message} />
       <Divider />
-      <InfoRow
-        icon="time-outline"
-        title={t('summary', { deadline: formatDate(field.value.date, 'deadline') })}
-        description={t('hint')}
-      />
+      <DeadlineSummary date={field.value.date} isValid={!fieldState.invalid} />
       {isPickerOpen && (
         <DeadlinePicker
           date={field.value.date}
@@ -57,6 +52,16 @@ export function DeadlineField({ control }: { control: Control<OpeningValues> }):
       )}
     </Card>
   )
+}
+
+function DeadlineSummary({ date, isValid }: { date: Date; isValid: boolean }): ReactNode {
+  const { t } = useTranslation('openRound', { keyPrefix: 'deadline' })
+  const formatDate = useFormatDate()
+  const title = isValid
+    ? t('summary', { deadline: formatDate(date, 'deadline') })
+    : t('invalidSummary', { deadline: formatDate(date, 'timestamp') })
+
+  return <InfoRow icon="time-outline" title={title} description={isValid ? t('hint') : undefined} />
 }
 
 interface DeadlinePickerProps {

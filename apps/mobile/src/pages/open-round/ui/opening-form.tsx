@@ -5,7 +5,16 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useSettings } from '@/entities/settings'
 import { useClient } from '@/shared/services'
-import { ActionError, Button, Card, Divider, FormTextField, InfoRow, Screen } from '@/shared/ui'
+import {
+  ActionError,
+  Button,
+  Card,
+  Divider,
+  ErrorText,
+  FormTextField,
+  InfoRow,
+  Screen,
+} from '@/shared/ui'
 import { createPresetDeadline } from '../model/deadline'
 import { createOpeningSchema } from '../model/opening-form'
 import { useOpenRound } from '../model/use-open-round'
@@ -32,6 +41,9 @@ export function OpeningForm({ draft }: { draft: Draft }): ReactNode {
       subtitle={draft.title}
       footer={
         <>
+          {formState.isSubmitted && formState.errors.deadline && (
+            <ErrorText message={t('deadline.changeFirst')} />
+          )}
           <ActionError error={openRound.error} />
           <Button
             label={openRound.isPending ? t('sending') : t('submit')}

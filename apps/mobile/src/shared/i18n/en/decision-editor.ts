@@ -3,6 +3,7 @@ export const decisionEditor = {
   saved: 'Draft · saved on this phone',
   notSaved: 'Draft · not saved',
   saveFailureTitle: 'Your last change is not saved',
+  saveFirst: 'You can go on once your last change is saved.',
   titleLabel: 'What are you deciding?',
   titleRequired: 'Say what you are deciding.',
   period: 'Period',

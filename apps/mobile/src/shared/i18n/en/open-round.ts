@@ -16,6 +16,8 @@ export const openRound = {
     heading: 'How long to answer?',
     choices: { oneDay: '1 day', threeDays: '3 days', oneWeek: '1 week', custom: 'Pick a time' },
     pickerTitle: 'Answers close',
+    invalidSummary: 'You picked {{deadline}}',
+    changeFirst: 'Change the deadline first.',
     summary: 'Answers close {{deadline}}',
     hint: 'After that, everyone who answered opens Kinpact once more, within a day.',
   },

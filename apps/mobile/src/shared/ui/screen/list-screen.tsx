@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Heading } from '../text'
@@ -46,6 +46,11 @@ export function ListScreen<Item>({
   const { scrollOffset, handleScroll } = useScrollOffset()
   const refreshControl = useRefreshControl(onRefresh)
 
+  // FlashList throws if a removed cell's layout event arrives late (Shopify/flash-list#2291).
+  // So each item count gets a new instance, which starts at offset 0 and never shrinks.
+  const listKey = items?.length
+  useEffect(() => scrollOffset.set(0), [listKey, scrollOffset])
+
   return (
     <View testID={testID} className="flex-1 bg-background">
       <HeaderBar
@@ -56,6 +61,7 @@ export function ListScreen<Item>({
         action={headerAction}
       />
       <FlashList
+        key={listKey}
         tabIndex={0}
         data={items}
         renderItem={({ item }) => <View className="px-gutter pb-3.5">{renderItem(item)}</View>}
