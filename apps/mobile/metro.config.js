@@ -14,4 +14,11 @@ const config = getDefaultConfig(__dirname)
 // The address is inlined into a cached module, which must not be reused for another address.
 config.cacheVersion = apiUrl
 
+// @hookform/resolvers requires the CommonJS build of react-hook-form, so an `import` of the same
+// package would bundle it a second time.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isESMImport = context.isESMImport && moduleName !== 'react-hook-form'
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform)
+}
+
 module.exports = withUniwindConfig(config, { cssEntryFile: './global.css' })
