@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises'
-import { createSimulatedMember, SAMPLE_DECISION, type SampleDecision } from '@kinpact/simulation'
+import { SAMPLE_DECISION, type SampleDecision } from '@kinpact/simulation'
 import { expect } from '@playwright/test'
 import { captureState, OUTPUT_DIRECTORY } from '../support/capture-state'
+import { openDraftScreen } from '../support/draft-screen'
 import { createFamily } from '../support/family'
 import { test, type TestFixtures } from '../support/fixtures'
 import { LARGEST_DECISION } from '../support/largest-family'
@@ -16,13 +17,8 @@ const ZERO_AMOUNTS = {
   lostEarningsPerDay: 0,
 }
 
-async function openDraftCosts(
-  { server, openDevice }: TestFixtures,
-  overrides: Partial<SampleDecision> = {},
-) {
-  const member = createSimulatedMember({ apiUrl: server.url, displayName: 'Ana' })
-  const draftId = await member.createDraft({ ...SAMPLE_DECISION, ...overrides })
-  return openDevice({ member, path: `/decision/${draftId}/costs` })
+function openDraftCosts(fixtures: TestFixtures, overrides?: Partial<SampleDecision>) {
+  return openDraftScreen(fixtures, overrides, '/costs')
 }
 
 captureState(SCREEN, 'draft', async (fixtures) => {

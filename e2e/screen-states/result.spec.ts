@@ -9,8 +9,8 @@ import { expect } from '@playwright/test'
 import { captureState } from '../support/capture-state'
 import { getScreen } from '../support/device'
 import { createDecidedFamily, createFamily, createSealedFamily } from '../support/family'
-import type { TestFixtures } from '../support/fixtures'
-import { LARGEST_DECISION, LARGEST_FAMILY } from '../support/largest-family'
+import { test, type TestFixtures } from '../support/fixtures'
+import { LARGEST_FAMILY } from '../support/largest-family'
 
 const SCREEN = 'screen-result'
 
@@ -98,7 +98,7 @@ captureResult('no-valid-grades', 'No grades could be counted', (server) =>
   createReinstalledFamily(server, SAMPLE_FAMILY.length),
 )
 
-captureResult('did-not-answer', 'You have no part in this round', async (server) => {
+captureResult('did-not-answer', 'Nothing is asked of you', async (server) => {
   const family = await createFamily(server, { relatives: [...SAMPLE_FAMILY].reverse() })
   const otherMembers = family.members.slice(1)
   await family.commitAnswers(otherMembers)
@@ -123,10 +123,9 @@ captureResult('sealed', 'View the record', createSealedFamily)
 
 captureResult('no-result-yet', 'No result yet', createFamily)
 
-captureResult('largest-family', 'Your part', (server) => {
-  // The sample relatives' grades vary most for the first options, so the feasible ones go first.
-  const decision = { ...LARGEST_DECISION, options: [...LARGEST_DECISION.options].reverse() }
-  return createDecidedFamily(server, { ...LARGEST_FAMILY, decision })
+captureResult('largest-family', 'Months 2–60', (server) => {
+  test.slow()
+  return createDecidedFamily(server, LARGEST_FAMILY)
 })
 
 captureState(SCREEN, 'failed-verification', async ({ server, openDevice }) => {

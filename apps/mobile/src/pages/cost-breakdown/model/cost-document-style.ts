@@ -52,6 +52,9 @@ export const COST_DOCUMENT_STYLE = html`<style>
   .details {
     margin-bottom: 14pt;
   }
+  .details td {
+    vertical-align: baseline;
+  }
   .details td:first-child {
     width: 26%;
   }

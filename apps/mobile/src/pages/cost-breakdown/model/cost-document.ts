@@ -26,7 +26,7 @@ export function createCostDocument(
       content: html`${renderChart(optionFigures)}
         <h2>${i18n.t('costs:document.summary')}</h2>
         ${renderTable(optionFigures)}
-        <h2>${i18n.t('costs:document.details')}</h2>
+        <h2>${i18n.t('costs:document.details', { count: periodMonths })}</h2>
         ${optionFigures.map(renderOptionDetails)}`,
     }),
   }

@@ -7,10 +7,15 @@ import {
 } from '@kinpact/decision'
 import type { RoundOutcome } from '@kinpact/sync'
 
-export type WinReason =
-  | { kind: 'only_feasible' | 'chosen_from_tie' }
-  | { kind: 'best_median'; median: Grade }
-  | { kind: 'tie_break'; runnerUp: CareOption; winnerGrade: Grade; runnerUpGrade: Grade }
+/** The grades are the first successive medians in which the two best options differ. */
+interface GradeComparison {
+  kind: 'best_median' | 'tie_break'
+  runnerUp: CareOption
+  winnerGrade: Grade
+  runnerUpGrade: Grade
+}
+
+export type WinReason = GradeComparison | { kind: 'only_feasible' | 'chosen_from_tie' }
 
 /** `median` is undefined with no valid grades. */
 export type Verdict =
@@ -67,6 +72,6 @@ function findWinReason(
   const runnerUpGrade = runnerUpMedians[decidingIndex]
 
   if (!winnerGrade || !runnerUpGrade) return undefined
-  if (decidingIndex === 0) return { kind: 'best_median', median: winnerGrade }
-  return { kind: 'tie_break', runnerUp, winnerGrade, runnerUpGrade }
+  const kind = decidingIndex === 0 ? 'best_median' : 'tie_break'
+  return { kind, runnerUp, winnerGrade, runnerUpGrade }
 }

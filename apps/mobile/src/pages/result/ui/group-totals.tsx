@@ -22,8 +22,10 @@ export function GroupTotals({ totals, currency }: GroupTotalsProps): ReactNode {
       <Heading className="mt-1">{t('totals.title')}</Heading>
       <Card className={cn(!isStacked && 'flex-row flex-wrap')} testID="group-totals">
         <Total value={formatAmount(totals.money)} unit={t('totals.money')} />
-        <Total value={String(totals.days)} unit={t('totals.days', { count: totals.days })} />
-        <Total value={String(totals.rooms)} unit={t('totals.rooms', { count: totals.rooms })} />
+        <View className={cn('grow gap-3', !isStacked && 'flex-row')}>
+          <Total value={String(totals.days)} unit={t('totals.days', { count: totals.days })} />
+          <Total value={String(totals.rooms)} unit={t('totals.rooms', { count: totals.rooms })} />
+        </View>
       </Card>
     </>
   )

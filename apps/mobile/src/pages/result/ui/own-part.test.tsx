@@ -89,7 +89,7 @@ describe('Result: own part', () => {
     async (answerStatus) => {
       await renderResult({ answerStatus }, null)
 
-      expect(screen.getByText('You have no part in this round')).toBeOnTheScreen()
+      expect(screen.getByText('Nothing is asked of you')).toBeOnTheScreen()
     },
   )
 

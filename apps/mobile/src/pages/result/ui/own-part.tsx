@@ -2,10 +2,20 @@ import type { CareOption, Totals } from '@kinpact/decision'
 import type { RoundDetails } from '@kinpact/sync'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { KeyLostNotice, useOwnAnswers } from '@/entities/round'
 import { useScreenProtection } from '@/shared/services'
-import { ActionError, Button, Card, Heading, Notice, Pill, SplitRow, Text } from '@/shared/ui'
+import {
+  ActionError,
+  Button,
+  Card,
+  Divider,
+  Heading,
+  Notice,
+  Pill,
+  SplitRow,
+  Text,
+} from '@/shared/ui'
 import { ContributionRows } from './contribution-rows'
 
 interface OwnPartProps {
@@ -59,11 +69,10 @@ function OwnPartCard({ round, options, totals }: OwnPartProps): ReactNode {
         options.map((option) => (
           <Fragment key={option.id}>
             {options.length > 1 && (
-              <View className="rounded-control bg-muted px-3 py-2">
-                <Heading variant="body" weight="semibold">
-                  {t('ownPart.tiedOption', { name: option.name })}
-                </Heading>
-              </View>
+              <>
+                <Divider />
+                <Heading tone="accent">{t('ownPart.tiedOption', { name: option.name })}</Heading>
+              </>
             )}
             <ContributionRows
               round={round}

@@ -40,7 +40,9 @@ describe('Result: verdict', () => {
 
     expect(getVerdict().getByText('Move in with family')).toBeOnTheScreen()
     expect(getVerdict().getByText('Middle grade: Very good')).toBeOnTheScreen()
-    expect(getVerdict().getByText(/Most of its grades are Very good or better/)).toBeOnTheScreen()
+    expect(
+      getVerdict().getByText(/“Home aide, mornings”, whose middle grade is Good/),
+    ).toBeOnTheScreen()
   })
 
   it('says how many months the upfront cost takes to cover', async () => {
@@ -200,6 +202,12 @@ describe('Result: next step', () => {
     await renderResult(overrides)
 
     expect(screen.getAllByRole('button', { name: 'Run again' })).toHaveLength(1)
+  })
+
+  it('keeps Run again secondary for an organizer who did not answer', async () => {
+    await renderResult({ answerStatus: 'not_answered', signingStatus: 'unavailable' })
+
+    expect(screen.getByText('Not everyone can agree?')).toBeOnTheScreen()
   })
 
   it('offers only the successor of a replaced round', async () => {

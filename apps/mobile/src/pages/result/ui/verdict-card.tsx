@@ -99,18 +99,10 @@ function NothingFitsCard(): ReactNode {
 }
 
 function formatWinReason(reason: WinReason): string {
-  switch (reason.kind) {
-    case 'best_median':
-      return reason.median === 'Excellent'
-        ? i18n.t('result:winner.reason.excellent_median')
-        : i18n.t('result:winner.reason.best_median', { grade: formatGrade(reason.median) })
-    case 'tie_break':
-      return i18n.t('result:winner.reason.tie_break', {
-        name: reason.runnerUp.name,
-        winnerGrade: formatGrade(reason.winnerGrade),
-        runnerUpGrade: formatGrade(reason.runnerUpGrade),
-      })
-    default:
-      return i18n.t(`result:winner.reason.${reason.kind}`)
-  }
+  if (!('runnerUp' in reason)) return i18n.t(`result:winner.reason.${reason.kind}`)
+  return i18n.t(`result:winner.reason.${reason.kind}`, {
+    name: reason.runnerUp.name,
+    winnerGrade: formatGrade(reason.winnerGrade),
+    runnerUpGrade: formatGrade(reason.runnerUpGrade),
+  })
 }

@@ -23,7 +23,7 @@ export function VerifiedResult({ round, outcome }: VerifiedResultProps): ReactNo
   const { snapshot, agreementSummary } = round
   const { totals } = outcome.result
   const verdict = findVerdict(snapshot.options, outcome, agreementSummary?.chosenOptionId)
-  const mainAction = findMainAction(round)
+  const mainAction = findMainAction(round, verdict !== undefined)
 
   return (
     <Screen

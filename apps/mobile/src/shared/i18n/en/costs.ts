@@ -48,6 +48,7 @@ export const costs = {
     subtitle: '{{period}} · Amounts in {{currency}} · As of {{date}}',
     option: 'Option',
     summary: 'Side by side',
-    details: 'Each option in detail',
+    details_one: 'Each option over {{count}} month',
+    details_other: 'Each option over {{count}} months',
   },
 } as const

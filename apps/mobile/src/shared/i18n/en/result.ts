@@ -9,8 +9,7 @@ export const result = {
       chosen_from_tie: 'Your family’s choice',
     },
     reason: {
-      best_median: 'Most of its grades are {{grade}} or better, unlike any other option that fits.',
-      excellent_median: 'Most of its grades are Excellent, unlike any other option that fits.',
+      best_median: 'That beats the next best, “{{name}}”, whose middle grade is {{runnerUpGrade}}.',
       tie_break:
         '“{{name}}” has the same middle grade, so the next grades from the middle decided: {{winnerGrade}} beat {{runnerUpGrade}}.',
       only_feasible: 'Every other option needs more than the family declared.',
@@ -21,7 +20,8 @@ export const result = {
     label: 'An exact tie',
     ungradedLabel: 'These options fit',
     reason: 'These options were given the very same grades.',
-    advice: 'Kinpact does not pick. Choose together, and whoever starts the signing enters it.',
+    advice:
+      'Kinpact does not pick. Choose together, and whoever starts the signing enters your choice.',
   },
   nothingFits: {
     title: 'No option fits declared capacity',
@@ -41,7 +41,7 @@ export const result = {
     title_other: '{{count}} people’s grades were left out',
     allTitle: 'No grades could be counted',
     description:
-      'They were missing, or differed from what was locked before the deadline. Everyone’s money, days and room still count.',
+      'They were missing, or differed from what was locked before the deadline. The money, days and room declared with them still count.',
   },
   replaced: {
     title: 'A new round has replaced this one',
@@ -66,9 +66,9 @@ export const result = {
     extraDayEveryMonth: 'Plus up to one more day each month. Please agree together who takes it.',
     room: 'Room',
     roomStatus: { offered: 'Only if you accept', accepted: 'You provide it' },
-    notAnsweredTitle: 'You have no part in this round',
+    notAnsweredTitle: 'Nothing is asked of you',
     notAnsweredDescription:
-      'No answers from you arrived before the deadline, so nothing is asked of you. You can read the result and the record.',
+      'No answers from you arrived before the deadline, so no part falls to you. You can still read the result and the record.',
   },
   totals: {
     title: 'Together you can give',
