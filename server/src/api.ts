@@ -14,7 +14,7 @@ interface ApiDependencies extends Observability {
   clock: Clock
 }
 
-export interface Api extends Required<HttpHandlers> {
+interface Api extends Required<HttpHandlers> {
   checkDeadlines(): void
   /** Closes the WebSockets and stops the timers. Requests are still answered. */
   stop(): Promise<void>

@@ -1,9 +1,11 @@
-import { createPublicKey, hash, verify } from 'node:crypto'
+import { createPublicKey, hash, verify, type KeyObject } from 'node:crypto'
 import { promisify } from 'node:util'
 import { ed25519 } from '@noble/curves/ed25519.js'
 import canonicalize from 'canonicalize'
+import { LRUCache } from 'lru-cache'
 
 const verifyInThreadPool = promisify(verify)
+const importedKeys = new LRUCache<string, KeyObject>({ max: 1000, memoMethod: importPublicKey })
 
 export function hashBytes(bytes: Uint8Array): string {
   return hash('sha256', bytes)
@@ -18,15 +20,10 @@ export function verifySignature<Document extends { signature: string }>(
   { signature, ...content }: Document,
   publicKey: string,
 ): Promise<boolean> {
-  // A JWK imports about ten times as fast as DER.
-  const key = createPublicKey({
-    format: 'jwk',
-    key: { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(publicKey, 'hex').toString('base64url') },
-  })
   return verifyInThreadPool(
     null,
     encodeCanonicalJson(content),
-    key,
+    importedKeys.memo(publicKey),
     Buffer.from(signature, 'base64'),
   )
 }
@@ -39,6 +36,12 @@ export function isPrimeOrderKey(publicKey: string): boolean {
   } catch {
     return false
   }
+}
+
+/** A JWK imports about ten times as fast as DER. */
+function importPublicKey(publicKey: string): KeyObject {
+  const x = Buffer.from(publicKey, 'hex').toString('base64url')
+  return createPublicKey({ format: 'jwk', key: { kty: 'OKP', crv: 'Ed25519', x } })
 }
 
 function encodeCanonicalJson(value: object): Buffer {

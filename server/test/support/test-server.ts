@@ -9,7 +9,7 @@ import { createMigratedDatabase } from './temporary-database.js'
 
 export const START_TIME = new Date('2027-01-15T12:00:00.000Z')
 
-export type TestServer = Awaited<ReturnType<typeof startServer>>
+type TestServer = Awaited<ReturnType<typeof startServer>>
 
 /** A server for all tests of the calling file. */
 export function useTestServer(environment?: Environment) {
