@@ -1,5 +1,5 @@
 import type { SimulatedMember } from '@kinpact/simulation'
-import type { Page } from '@playwright/test'
+import type { Frame, Page } from '@playwright/test'
 import { PREVIEW_CONFIG_KEY, type PreviewConfig } from '../../dev/preview/src/preview-config'
 import { SECURE_STORAGE_PREFIX, STORAGE_PREFIX } from '../../dev/preview/src/storage-prefixes'
 
@@ -30,7 +30,7 @@ export async function configureDevice(page: Page, changes: Partial<PreviewConfig
 }
 
 /** The stack keeps earlier screens in the document, so locators start from the visible one. */
-export function getScreen(page: Page, testID: string) {
+export function getScreen(page: Page | Frame, testID: string) {
   return page.getByTestId(testID).filter({ visible: true })
 }
 
