@@ -1,3 +1,4 @@
+export * from './model/member-progress'
 export * from './model/use-round'
 export * from './model/use-sync-status'
 export * from './model/use-time-remaining'

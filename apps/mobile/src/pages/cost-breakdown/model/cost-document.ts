@@ -20,7 +20,7 @@ export function createCostDocument(
     }),
     html: renderDocument({
       overline: i18n.t('costs:document.overline'),
-      title: title.trim() || i18n.t('costs:document.untitled'),
+      title: title.trim() || i18n.t('common:untitledDecision'),
       subtitle: i18n.t('costs:document.subtitle', { period, currency, date }),
       style: COST_DOCUMENT_STYLE,
       content: html`${renderChart(optionFigures)}

@@ -3,6 +3,7 @@ import { parseWholeNumber } from '@kinpact/money'
 import type { DraftFields } from '@kinpact/sync'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
+import { isValidPeriod } from '@/entities/draft'
 import { i18n } from '@/shared/i18n'
 import { createTextSchema } from '@/shared/lib/field-schemas'
 
@@ -21,7 +22,7 @@ export function createDecisionSchema(): z.ZodType<DecisionFormValues, DecisionFo
   })
   return z.object({
     title: createTextSchema('title', i18n.t('decisionEditor:titleRequired')),
-    periodMonths: z.string().refine(isValidPeriod, periodMessage),
+    periodMonths: z.string().refine((text) => isValidPeriod(parseWholeNumber(text)), periodMessage),
   })
 }
 
@@ -35,9 +36,4 @@ export function convertToDraftFields({
   periodMonths,
 }: DecisionFormValues): TypedDraftFields {
   return { title, periodMonths: parseWholeNumber(periodMonths) }
-}
-
-function isValidPeriod(text: string): boolean {
-  const monthCount = parseWholeNumber(text)
-  return monthCount !== null && monthCount >= MIN_PERIOD_MONTHS && monthCount <= MAX_PERIOD_MONTHS
 }

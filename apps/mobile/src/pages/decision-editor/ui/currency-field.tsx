@@ -1,10 +1,10 @@
 import type { CareOption } from '@kinpact/decision'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import { getErrorMessage } from '@/shared/lib/error-message'
 import { useClient } from '@/shared/services'
-import { Icon, Text } from '@/shared/ui'
+import { PickerField } from '@/shared/ui'
 import { rescaleOptions } from '../model/currency-change'
 import { CurrencyPicker } from './currency-picker'
 
@@ -42,19 +42,12 @@ export function CurrencyField({ draftId, currency, options }: CurrencyFieldProps
 
   return (
     <View>
-      <Text variant="label" aria-hidden>
-        {t('label')}
-      </Text>
-      <Pressable
-        role="button"
-        aria-label={t('spokenLabel', { currency })}
-        onPress={() => setIsPickerOpen(true)}
+      <PickerField
+        label={t('label')}
+        valueText={currency}
+        onOpen={() => setIsPickerOpen(true)}
         testID="field-currency"
-        className="mt-1.5 flex-row items-center justify-between rounded-control border border-input bg-card px-3.5 py-3.25 active:bg-muted"
-      >
-        <Text>{currency}</Text>
-        <Icon name="chevron-down" size={18} />
-      </Pressable>
+      />
       <CurrencyPicker
         isOpen={isPickerOpen}
         selectedCode={currency}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Heading, IconButton, SplitRow } from '@/shared/ui'
+import { Heading, IconButton, Overlay, SplitRow } from '@/shared/ui'
 import { CurrencyList, type CurrencyListProps } from './currency-list'
 
 interface CurrencyPickerProps extends CurrencyListProps {
@@ -16,23 +15,10 @@ interface CurrencyPickerProps extends CurrencyListProps {
 export function CurrencyPicker({ isOpen, onClose, ...listProps }: CurrencyPickerProps): ReactNode {
   const { t } = useTranslation(['decisionEditor', 'common'])
   const insets = useSafeAreaInsets()
-  const isMotionReduced = useReducedMotion()
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('currency.label')}
-      visible={isOpen}
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      onRequestClose={onClose}
-    >
-      <View
-        className="flex-1 bg-background"
-        style={{ paddingTop: insets.top }}
-        onAccessibilityEscape={onClose}
-      >
+    <Overlay isOpen={isOpen} title={t('currency.label')} animationType="slide" onClose={onClose}>
+      <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
         <SplitRow className="px-gutter py-2">
           <Heading variant="headline">{t('currency.label')}</Heading>
           <IconButton icon="close" label={t('common:close')} onPress={onClose} />
@@ -41,6 +27,6 @@ export function CurrencyPicker({ isOpen, onClose, ...listProps }: CurrencyPicker
           <CurrencyList {...listProps} />
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </Overlay>
   )
 }

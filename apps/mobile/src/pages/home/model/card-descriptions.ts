@@ -1,4 +1,5 @@
 import type { Draft, RoundSummary } from '@kinpact/sync'
+import { calculateMemberProgress } from '@/entities/round'
 import { i18n } from '@/shared/i18n'
 import { getRoundStatus } from './round-status'
 
@@ -23,27 +24,20 @@ export function describeRecord(round: RoundSummary): string {
 }
 
 function describeSignatures(round: RoundSummary): string {
-  const total = countMembers(round, 'hasCommitted')
+  const { summary, totalCount } = calculateMemberProgress(round, 'hasSigned')
   return round.state === 'sealed'
-    ? i18n.t('home:progress.signedByAll', { total })
-    : i18n.t('home:progress.signed', { count: countMembers(round, 'hasSigned'), total })
+    ? i18n.t('home:progress.signedByAll', { total: totalCount })
+    : summary
 }
 
 function describeProgress(round: RoundSummary): string {
   if (round.agreementSummary) return describeSignatures(round)
 
-  const committedCount = countMembers(round, 'hasCommitted')
   switch (round.state) {
     case 'open':
-      return i18n.t('home:progress.answered', {
-        count: committedCount,
-        total: round.members.length,
-      })
+      return calculateMemberProgress(round, 'hasCommitted').summary
     case 'revealing':
-      return i18n.t('home:progress.revealed', {
-        count: countMembers(round, 'hasRevealed'),
-        total: committedCount,
-      })
+      return calculateMemberProgress(round, 'hasRevealed').summary
     case 'stalled':
       return round.stalledReason === 'too_few_members'
         ? i18n.t('home:progress.tooFewMembers')
@@ -59,11 +53,4 @@ function describeProgress(round: RoundSummary): string {
 function hasFailedCheck(round: RoundSummary): boolean {
   const { verificationFailure, isRecordFlagged, signingStatus } = round
   return verificationFailure !== undefined || isRecordFlagged || signingStatus === 'mismatch'
-}
-
-function countMembers(
-  { members }: RoundSummary,
-  flag: 'hasCommitted' | 'hasRevealed' | 'hasSigned',
-): number {
-  return members.filter((member) => member[flag]).length
 }

@@ -8,13 +8,13 @@ import { CardBody } from './card-body'
 import { StatusPill } from './status-pill'
 
 export const DraftCard = memo(function DraftCard({ draft }: { draft: Draft }): ReactNode {
-  const { t } = useTranslation('home')
+  const { t } = useTranslation()
   return (
     <PressableCard onPress={() => router.navigate(`/decision/${draft.id}`)} testID="draft-card">
       <SplitRow>
         <StatusPill status="draft" />
       </SplitRow>
-      <CardBody title={draft.title.trim() || t('draft.untitled')}>
+      <CardBody title={draft.title.trim() || t('untitledDecision')}>
         <Text variant="secondary">{describeDraft(draft)}</Text>
       </CardBody>
     </PressableCard>

@@ -9,7 +9,7 @@ import { createTextSchema } from '@/shared/lib/field-schemas'
 import { useClient } from '@/shared/services'
 
 const joinSchema = z.object({
-  displayName: createTextSchema('displayName', i18n.t('join:displayNameRequired')),
+  displayName: createTextSchema('displayName', i18n.t('common:displayName.required')),
 })
 
 interface JoinFormCallbacks {

@@ -4,7 +4,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
-import { Button, FormTextField, Screen } from '@/shared/ui'
+import { Button, FormDisplayNameField, Screen } from '@/shared/ui'
 import { describeCodeError, type CodeError } from '../model/code-error'
 import { useInvitation } from '../model/use-invitation'
 import { useJoinForm } from '../model/use-join-form'
@@ -86,15 +86,7 @@ export function JoinForm({ linkedCode }: { linkedCode: string }): ReactNode {
       {invitation && (
         <>
           <InvitationCard invitation={invitation} />
-          <FormTextField
-            control={control}
-            name="displayName"
-            label={t('displayName')}
-            hint={t('displayNameHint')}
-            autoCapitalize="words"
-            autoComplete="given-name"
-            autoCorrect={false}
-          />
+          <FormDisplayNameField control={control} name="displayName" />
           <FrozenOptions snapshot={invitation.snapshot} />
         </>
       )}

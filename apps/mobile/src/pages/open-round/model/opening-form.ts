@@ -20,7 +20,7 @@ export function createOpeningSchema(
   }
 
   return z.object({
-    displayName: createTextSchema('displayName', i18n.t('openRound:name.required')),
+    displayName: createTextSchema('displayName', i18n.t('common:displayName.required')),
     deadline: z
       .object({ choice: z.enum(DEADLINE_CHOICES), date: z.date() })
       .refine(isInRange, i18n.t('errors:deadline_out_of_range')),

@@ -11,7 +11,7 @@ import {
   Card,
   Divider,
   ErrorText,
-  FormTextField,
+  FormDisplayNameField,
   InfoRow,
   Screen,
 } from '@/shared/ui'
@@ -54,15 +54,7 @@ export function OpeningForm({ draft }: { draft: Draft }): ReactNode {
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('name.label')}
-        hint={t('name.hint')}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
-      />
+      <FormDisplayNameField control={control} name="displayName" />
       <DeadlineField control={control} />
       <OpeningEffects draft={draft} />
     </Screen>

@@ -1,18 +1,31 @@
 import type { RoundDetails, RoundMember } from '@kinpact/sync'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { MemberRow } from '@/entities/round'
+import {
+  calculateMemberProgress,
+  MemberRow,
+  type MemberFlag,
+  type RoundStep,
+} from '@/entities/round'
 import { Card, Heading, SplitRow, Text } from '@/shared/ui'
-import { calculateMemberProgress } from '../model/member-progress'
+import { getCurrentStep } from '../model/round-status'
 import { ProgressBar } from './progress-bar'
+
+/** The field of `RoundMember` that earns a tick in each step. */
+const FLAG_BY_STEP: Record<RoundStep, MemberFlag> = {
+  answer: 'hasCommitted',
+  combine: 'hasRevealed',
+  result: 'hasCommitted',
+  sign: 'hasSigned',
+}
 
 export function MembersCard({ round }: { round: RoundDetails }): ReactNode {
   const { t } = useTranslation(['roundStatus', 'round'])
-  const { flag, completedCount, totalCount } = calculateMemberProgress(round)
-  const summary = t(`members.${flag}.count`, { count: completedCount, total: totalCount })
+  const flag = FLAG_BY_STEP[getCurrentStep(round)]
+  const { completedCount, totalCount, summary } = calculateMemberProgress(round, flag)
 
   function getStatusLabel(member: RoundMember): string {
-    if (member[flag]) return t(`members.${flag}.done`)
+    if (member[flag]) return t(`members.${flag}`)
     const isExcluded = round.state !== 'open' && !member.hasCommitted
     return isExcluded ? t('members.excluded') : t('round:member.pending')
   }

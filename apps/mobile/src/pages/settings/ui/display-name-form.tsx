@@ -6,7 +6,7 @@ import { z } from 'zod'
 import { useUpdateSettings } from '@/entities/settings'
 import { createTextSchema } from '@/shared/lib/field-schemas'
 import { useAnnouncement } from '@/shared/lib/use-announcement'
-import { ActionError, Button, Card, FormTextField, UnsavedChangesGuard } from '@/shared/ui'
+import { ActionError, Button, Card, FormDisplayNameField, UnsavedChangesGuard } from '@/shared/ui'
 
 const formSchema = z.object({ displayName: createTextSchema('displayName') })
 
@@ -28,14 +28,10 @@ export function DisplayNameForm({ displayName }: { displayName: string }): React
 
   return (
     <Card>
-      <FormTextField
+      <FormDisplayNameField
         control={control}
         name="displayName"
-        label={t('displayName.label')}
         hint={savedMessage ?? t('displayName.hint')}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
         onSubmitEditing={handleSave}
       />
       <ActionError error={updateSettings.error} />

@@ -13,6 +13,12 @@ export const common = {
   decrease: 'Fewer: {{label}}',
   increase: 'More: {{label}}',
   parsedAmount: '= {{amount}}',
+  untitledDecision: 'Untitled decision',
+  displayName: {
+    label: 'Your name',
+    hint: 'Your family sees this name.',
+    required: 'Enter the name your family knows you by.',
+  },
   failure: { title: 'This could not be opened' },
   notFound: {
     title: 'Not on this phone',

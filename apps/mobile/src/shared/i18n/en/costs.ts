@@ -44,7 +44,6 @@ export const costs = {
   document: {
     fileNamePrefix: 'Kinpact costs',
     overline: 'Cost breakdown',
-    untitled: 'Untitled decision',
     subtitle: '{{period}} · Amounts in {{currency}} · As of {{date}}',
     option: 'Option',
     summary: 'Side by side',

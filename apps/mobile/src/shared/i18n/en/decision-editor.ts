@@ -12,7 +12,6 @@ export const decisionEditor = {
   periodInvalid: 'Enter {{minimum}} to {{maximum}} whole months.',
   currency: {
     label: 'Currency',
-    spokenLabel: 'Currency: {{currency}}',
     search: 'Search',
     searchPlaceholder: 'Name or code',
     notConverted: 'Your amounts are not converted.',

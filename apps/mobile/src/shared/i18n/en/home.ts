@@ -38,7 +38,6 @@ export const home = {
   timeLeft: '{{duration}} left',
   answersNotCounted: 'Answers not counted',
   draft: {
-    untitled: 'Untitled decision',
     optionCount_zero: 'No options yet',
     optionCount_one: '{{count}} option',
     optionCount_other: '{{count}} options',
@@ -46,15 +45,6 @@ export const home = {
     monthCount_other: '{{count}} months',
   },
   progress: {
-    answered_zero: 'No answers received yet',
-    answered_one: '{{count}} of {{total}} has answered',
-    answered_other: '{{count}} of {{total}} have answered',
-    revealed_zero: 'Waiting for each phone to add its piece',
-    revealed_one: '{{count}} of {{total}} pieces is in',
-    revealed_other: '{{count}} of {{total}} pieces are in',
-    signed_zero: 'Nobody has signed yet',
-    signed_one: '{{count}} of {{total}} has signed',
-    signed_other: '{{count}} of {{total}} have signed',
     signedByAll: 'Signed by all {{total}}',
     resultReady: 'The result is ready',
     nothingFits: 'No option fits declared capacity',

@@ -7,11 +7,6 @@ export const openRound = {
     description: 'Your family needs something to choose between.',
     action: 'Back to the draft',
   },
-  name: {
-    label: 'Your name',
-    hint: 'Your relatives see this name.',
-    required: 'Enter the name your family knows you by.',
-  },
   deadline: {
     heading: 'How long to answer?',
     choices: { oneDay: '1 day', threeDays: '3 days', oneWeek: '1 week', custom: 'Pick a time' },

@@ -95,22 +95,9 @@ export const roundStatus = {
   members: {
     heading: 'Family',
     excluded: 'No answer',
-    hasCommitted: {
-      done: 'Answered',
-      count_zero: 'No answers',
-      count_one: '{{count}} of {{total}} has answered',
-      count_other: '{{count}} of {{total}} have answered',
-    },
-    hasRevealed: {
-      done: 'Piece added',
-      count_one: '{{count}} of {{total}} pieces is in',
-      count_other: '{{count}} of {{total}} pieces are in',
-    },
-    hasSigned: {
-      done: 'Signed',
-      count_one: '{{count}} of {{total}} has signed',
-      count_other: '{{count}} of {{total}} have signed',
-    },
+    hasCommitted: 'Answered',
+    hasRevealed: 'Piece added',
+    hasSigned: 'Signed',
   },
   safetyCode: {
     title: 'Safety code',

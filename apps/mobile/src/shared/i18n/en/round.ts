@@ -14,6 +14,15 @@ export const round = {
     organizer: '{{name}} · organizer',
     pending: 'Not yet',
   },
+  progress: {
+    hasCommitted_zero: 'No answers',
+    hasCommitted_one: '{{count}} of {{total}} has answered',
+    hasCommitted_other: '{{count}} of {{total}} have answered',
+    hasRevealed_one: '{{count}} of {{total}} pieces is in',
+    hasRevealed_other: '{{count}} of {{total}} pieces are in',
+    hasSigned_one: '{{count}} of {{total}} has signed',
+    hasSigned_other: '{{count}} of {{total}} have signed',
+  },
   duration: {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
@@ -58,7 +67,7 @@ export const round = {
   verification: {
     title: 'A safety check did not pass',
     advice:
-      'Your phone has stopped here to protect your answers, and it keeps checking. If this stays, talk to your family and start a new round.',
+      'Your phone goes no further until the check passes. If this stays, talk to your family and start a new round.',
     causes: {
       round_changed: 'This round is missing online, or is no longer the one you joined.',
       members_changed: 'The list of people differs from the one your phone saw before.',

@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   displayName: {
-    label: 'Your name',
     hint: 'Filled in for you when you open or join a round.',
     save: 'Save name',
     saved: 'Saved. Rounds you already joined keep the name you gave there.',
