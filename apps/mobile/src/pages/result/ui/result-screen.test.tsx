@@ -229,9 +229,16 @@ describe('Result: no figures', () => {
   })
 
   it('shows a failed verification and no amount', async () => {
-    await renderResult({ verificationFailure: 'totals_out_of_range' })
+    await renderResult({ verificationFailure: 'totals_out_of_range', outcome: undefined })
 
     expect(screen.getByTestId('verification-failure-notice')).toBeOnTheScreen()
     expect(screen.queryByText(/\$/)).toBeNull()
+  })
+
+  it('keeps a verified result when the server loses the round', async () => {
+    await renderResult({ verificationFailure: 'round_changed' })
+
+    expect(screen.getByTestId('verification-failure-notice')).toBeOnTheScreen()
+    expect(screen.getByTestId('group-totals')).toBeOnTheScreen()
   })
 })

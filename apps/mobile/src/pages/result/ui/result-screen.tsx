@@ -10,7 +10,7 @@ export function ResultScreen(): ReactNode {
   return (
     <QueryBoundary query={useRound(id)} testID="screen-result">
       {(round) =>
-        round.outcome && !round.verificationFailure ? (
+        round.outcome ? (
           <VerifiedResult round={round} outcome={round.outcome} />
         ) : (
           <UnavailableResult round={round} />

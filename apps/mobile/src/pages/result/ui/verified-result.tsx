@@ -1,7 +1,7 @@
 import type { RoundDetails, RoundOutcome } from '@kinpact/sync'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ProgressSteps } from '@/entities/round'
+import { ProgressSteps, VerificationFailureNotice } from '@/entities/round'
 import { RunAgainButton } from '@/features/replace-round'
 import { Card, InfoRow, Notice, Screen } from '@/shared/ui'
 import { findMainAction } from '../model/main-action'
@@ -18,6 +18,7 @@ interface VerifiedResultProps {
   outcome: RoundOutcome
 }
 
+/** `outcome` passed every check when it was stored, so a later failure does not hide it. */
 export function VerifiedResult({ round, outcome }: VerifiedResultProps): ReactNode {
   const { t } = useTranslation('result')
   const { snapshot, agreementSummary } = round
@@ -40,6 +41,9 @@ export function VerifiedResult({ round, outcome }: VerifiedResultProps): ReactNo
         />
       ) : (
         <ProgressSteps currentStep={agreementSummary ? 'sign' : 'result'} />
+      )}
+      {round.verificationFailure && (
+        <VerificationFailureNotice failure={round.verificationFailure} />
       )}
       <VerdictCard verdict={verdict} snapshot={snapshot} totals={totals} />
       {verdict && <PoorMedianNotice median={verdict.median} />}
