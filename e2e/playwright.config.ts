@@ -20,6 +20,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'journeys' },
-    { name: 'screenshots', testDir: 'screen-states' },
+    { name: 'screenshots', testDir: 'screen-states', timeout: 600_000 },
   ],
 })

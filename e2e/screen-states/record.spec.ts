@@ -75,12 +75,15 @@ captureState(SCREEN, 'replaced', async (fixtures) => {
   return expectText(await openRecord(fixtures, family), 'Replaced by a new round')
 })
 
-captureState(SCREEN, 'exporting', async (fixtures) => {
-  const { page } = await openSealedRecord(fixtures)
-  await pressButton(page, 'Export')
-  await expect(page.getByTestId('export-pdf')).toBeVisible()
-  return page
-})
+captureState(
+  SCREEN,
+  'exporting',
+  async (fixtures) => (await openSealedRecord(fixtures)).page,
+  async (page) => {
+    await pressButton(page, 'Export')
+    await expect(page.getByTestId('export-pdf')).toBeVisible()
+  },
+)
 
 captureState(SCREEN, 'deleting', async (fixtures) => {
   const { page } = await openSealedRecord(fixtures)

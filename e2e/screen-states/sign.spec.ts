@@ -48,15 +48,20 @@ captureState(SCREEN, 'sign', async (fixtures) => {
   return expectText(await openSign(fixtures, family), '2 of 4 signed')
 })
 
-captureState(SCREEN, 'new-correction', async (fixtures) => {
-  const family = await createSigningFamily(fixtures.server)
-  const page = await expectText(await openSign(fixtures, family, 1), 'What we agreed')
-  await family.members[2]!.addCorrection(family.round.id, 'The move is in April, not March.')
-  await expectText(page, 'The move is in April')
-  await pressButton(page, 'Sign')
-  await expect(page.getByText('Read this before you sign')).toBeVisible()
-  return page
-})
+captureState(
+  SCREEN,
+  'new-correction',
+  async (fixtures) => {
+    const family = await createSigningFamily(fixtures.server)
+    const page = await expectText(await openSign(fixtures, family, 1), 'What we agreed')
+    await family.members[2]!.addCorrection(family.round.id, 'The move is in April, not March.')
+    return expectText(page, 'The move is in April')
+  },
+  async (page) => {
+    await pressButton(page, 'Sign')
+    await expect(page.getByText('Read this before you sign')).toBeVisible()
+  },
+)
 
 captureState(SCREEN, 'confirming-room', async (fixtures) => {
   const page = await openSign(fixtures, await createSigningFamily(fixtures.server))

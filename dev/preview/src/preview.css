@@ -1,6 +1,7 @@
 /* A multiline input grows with its text on a phone. */
 textarea {
   field-sizing: content;
+  resize: none;
 }
 
 * {
