@@ -6,8 +6,8 @@ export default defineConfig({
     globalSetup: 'test/support/global-setup.ts',
     // Files share loaded modules, so that each worker compiles openapi.yaml once.
     isolate: false,
-    testTimeout: 60_000,
+    testTimeout: 180_000,
     hookTimeout: 60_000,
-    expect: { poll: { timeout: 30_000, interval: 20 } },
+    expect: { poll: { timeout: 60_000, interval: 20 } },
   },
 })

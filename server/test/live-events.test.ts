@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { describe, expect, it } from 'vitest'
 import { expectRefusal, sendRequest } from './support/api-client.js'
@@ -9,14 +10,28 @@ import {
   postRound,
 } from './support/round-fixtures.js'
 import { createLivePath, createSigner } from './support/signer.js'
+import type { TestRound } from './support/test-round.js'
 import { createTestDatabase, startTestServer, useTestServer } from './support/test-server.js'
 
 const server = useTestServer()
 
+/** An event can follow its write's response, so those of the set-up are delivered first. */
+async function openSocketAfterDelivery(round: TestRound) {
+  const markerId = randomUUID()
+  await new Promise<void>((resolve) => {
+    server.eventBus.subscribe({
+      onEvent: ({ roundId }) => roundId === markerId && resolve(),
+      onReconnect() {},
+    })
+    server.eventBus.publish({ roundId: markerId, event: { type: 'committed' } })
+  })
+  return round.openSocket(round.organizer)
+}
+
 describe('live events', () => {
   it('reach only the sockets of their own round', async () => {
     const [round, otherRound] = [await createOpenRound(server), await createOpenRound(server)]
-    const { events } = await round.openSocket(round.organizer)
+    const { events } = await openSocketAfterDelivery(round)
 
     await otherRound.postMember(createSigner('Stranger'))
     await round.postMember(createSigner('Cousin'))
@@ -27,7 +42,7 @@ describe('live events', () => {
   it('are not sent for a repeated or refused write', async () => {
     const round = await createOpenRound(server)
     const { document } = await round.postCommitment(round.organizer)
-    const { events } = await round.openSocket(round.organizer)
+    const { events } = await openSocketAfterDelivery(round)
 
     await round.sendPost(round.organizer, '/commitments', document)
     await round.postCommitment(round.organizer)
@@ -38,7 +53,7 @@ describe('live events', () => {
 
   it('announce the deadline when a refused request closes the round', async () => {
     const round = await createOpenRound(server)
-    const { events } = await round.openSocket(round.organizer)
+    const { events } = await openSocketAfterDelivery(round)
 
     await round.reachDeadline()
     await round.postCommitment(round.organizer)
@@ -48,7 +63,7 @@ describe('live events', () => {
 
   it('announce the replacement of a round whose state stays the same', async () => {
     const round = await createDecidedRound(server)
-    const { events } = await round.openSocket(round.getMember(1))
+    const { events } = await openSocketAfterDelivery(round)
 
     await postRound(server, round.organizer, {
       previousRoundId: round.document.id,

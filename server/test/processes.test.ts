@@ -1,24 +1,30 @@
 import { describe, expect, it } from 'vitest'
 import { expectCreated, sendRequest } from './support/api-client.js'
+import { openSocket } from './support/live-client.js'
 import { commitMembers, createOpenRound, revealAll, sealRecord } from './support/round-fixtures.js'
 import { holdRoundLock } from './support/round-lock.js'
 import { startServerProcess } from './support/server-process.js'
-import { createSigner } from './support/signer.js'
+import { createLivePath, createSigner } from './support/signer.js'
 import { createTestDatabase } from './support/test-server.js'
 
 describe('two server processes', () => {
-  it('deliver each event of a round once to the members of both', async () => {
+  it('seal a round whose members they share, and both deliver each event once', async () => {
     const { url } = await createTestDatabase()
     const [firstServer, secondServer] = await Promise.all([
       startServerProcess(url),
       startServerProcess(url),
     ])
-    const round = await createOpenRound(firstServer, 2)
-    round.serversByMember.set(round.getMember(1), secondServer)
-    const sockets = await Promise.all(round.members.map((member) => round.openSocket(member)))
+    const round = await createOpenRound(firstServer, 1)
+    const livePath = createLivePath(round.organizer, round.document.id, firstServer.getTime())
+    const sockets = [
+      await openSocket(firstServer, livePath),
+      await openSocket(secondServer, livePath),
+    ]
+    const relative = createSigner('Relative 1')
+    round.serversByMember.set(relative, secondServer)
 
+    await round.postMember(relative)
     await commitMembers(round)
-    await round.postMember(createSigner('Cousin'))
     await round.reachDeadline()
     await expect
       .poll(() => sockets[0]!.events)
@@ -27,7 +33,7 @@ describe('two server processes', () => {
     await sealRecord(round)
 
     const expectedEvents = [
-      { type: 'member_joined', displayName: 'Cousin' },
+      { type: 'member_joined', displayName: 'Relative 1' },
       { type: 'committed', displayName: 'Relative 0' },
       { type: 'committed', displayName: 'Relative 1' },
       { type: 'state_changed', state: 'revealing' },

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import type { EventBus, EventSubscriber, RoundEvent } from './event-bus.js'
@@ -9,8 +8,6 @@ const HEARTBEAT_INTERVAL_MS = 10_000
 const MAX_QUEUED_EVENT_COUNT = 10_000
 /** An event takes under 300 bytes, and a NOTIFY payload must stay under 8,000. */
 const MAX_BATCH_SIZE = 25
-/** The wait for a batch to fill, which saves a round trip for most events under load. */
-const BATCH_DELAY_MS = 15
 
 /**
  * LISTEN/NOTIFY on one dedicated connection. Events are sent after their write has committed,
@@ -75,7 +72,6 @@ export class PostgresEventBus implements EventBus {
   private async flushQueue(client: pg.Client): Promise<void> {
     try {
       while (this.queue.length > 0) {
-        if (this.queue.length < MAX_BATCH_SIZE) await sleep(BATCH_DELAY_MS)
         const batch = this.queue.slice(0, MAX_BATCH_SIZE)
         await client.query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify(batch)])
         this.queue.splice(0, batch.length)
