@@ -9,7 +9,7 @@ import { expect } from '@playwright/test'
 import { captureState } from '../support/capture-state'
 import { getScreen } from '../support/device'
 import { createDecidedFamily, createFamily, createSealedFamily } from '../support/family'
-import { test, type TestFixtures } from '../support/fixtures'
+import type { TestFixtures } from '../support/fixtures'
 import { LARGEST_FAMILY } from '../support/largest-family'
 
 const SCREEN = 'screen-result'
@@ -124,7 +124,6 @@ captureResult('sealed', 'View the record', createSealedFamily)
 captureResult('no-result-yet', 'No result yet', createFamily)
 
 captureResult('largest-family', 'Months 2–60', (server) => {
-  test.slow()
   return createDecidedFamily(server, LARGEST_FAMILY)
 })
 
