@@ -15,6 +15,7 @@
   flex: none;
   width: 390px;
   height: 844px;
+  padding-top: 16px;
   max-height: 100%;
   border: 0;
   border-radius: 32px;

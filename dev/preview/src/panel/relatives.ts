@@ -1,4 +1,4 @@
-import { calculateCosts } from '@kinpact/decision'
+import { calculateCosts, listSelectableOptionIds } from '@kinpact/decision'
 import { MAX_AMOUNT_MINOR_UNITS } from '@kinpact/money'
 import { isSameDisplayName } from '@kinpact/protocol'
 import {
@@ -26,7 +26,16 @@ export function getNextStep(round: RoundDetails, member: RoundMember): RelativeS
   if (round.state === 'open') return member.hasCommitted ? undefined : 'Answer'
   if (!member.hasCommitted) return undefined
   if (!member.hasRevealed) return 'Reveal'
-  return round.state === 'decided' && !member.hasSigned ? 'Sign' : undefined
+  return canSign(round, member) ? 'Sign' : undefined
+}
+
+/** Until an agreement exists, only a relative who can start the signing gets the step. */
+function canSign(round: RoundDetails, member: RoundMember): boolean {
+  if (!round.outcome || member.hasSigned) return false
+  if (round.agreementSummary) return true
+  if (listSelectableOptionIds(round.outcome.result).length === 0) return false
+  const organizer = round.members.find(({ isOrganizer }) => isOrganizer)
+  return member.isOrganizer || !organizer?.hasCommitted
 }
 
 export function inviteFromRelative(): Promise<void> {
@@ -36,8 +45,9 @@ export function inviteFromRelative(): Promise<void> {
   })
 }
 
-export function addRelative(round: RoundDetails): Promise<void> {
-  return runAsRelative(findUnusedName(round), (relative) => relative.joinRound(round.joinCode))
+export async function addRelative(round: RoundDetails): Promise<void> {
+  const displayName = await findUnusedName(round)
+  await runAsRelative(displayName, (relative) => relative.joinRound(round.joinCode))
 }
 
 export function runStep(
@@ -54,7 +64,6 @@ export function runStep(
 
 async function signAsRelative(relative: SimulatedMember, roundId: string): Promise<void> {
   const { signingStatus } = await relative.syncRound(roundId)
-  if (signingStatus === 'waiting_to_start') throw new Error('The organizer starts the signing.')
   if (signingStatus === 'can_start') await relative.startSigning(roundId)
 
   const { canAcceptRoom } = await relative.signRecord(roundId)
@@ -79,30 +88,44 @@ function createAnswers(round: RoundDetails, member: RoundMember): SampleAnswers 
   }
 }
 
-function findUnusedName({ members }: RoundDetails): string {
+async function findUnusedName(round: RoundDetails): Promise<string> {
   for (let index = 1; ; index++) {
     const { displayName } = getSampleRelative(index)
-    if (!members.some((member) => isSameDisplayName(member.displayName, displayName)))
-      return displayName
+    if (!(await hasJoined(round, displayName))) return displayName
   }
 }
 
-/** Restores the relative's key and storage before `action`, and saves them after it. */
+/** `round` is the phone's copy, which lists a relative only after the phone's next sync. */
+async function hasJoined(round: RoundDetails, displayName: string): Promise<boolean> {
+  if (round.members.some((member) => isSameDisplayName(member.displayName, displayName)))
+    return true
+  return (await restoreRelative(displayName).client.getRound(round.id)) !== null
+}
+
 async function runAsRelative(
   displayName: string,
   action: (relative: SimulatedMember) => Promise<unknown>,
 ): Promise<void> {
-  const storageKey = RELATIVE_KEY_PREFIX + displayName
-  const saved = JSON.parse(localStorage.getItem(storageKey) ?? '{}')
-  const storage = createMemoryStorage(saved.items)
-  const secureStorage = createMemorySecureStorage(saved.secureItems)
-  const { apiUrl } = readPreviewConfig()
-
+  const relative = restoreRelative(displayName)
   try {
-    await action(createSimulatedMember({ apiUrl, displayName, storage, secureStorage }))
+    await action(relative)
   } finally {
-    const items = Object.fromEntries(storage.items)
-    const secureItems = Object.fromEntries(secureStorage.items)
-    localStorage.setItem(storageKey, JSON.stringify({ items, secureItems }))
+    saveRelative(relative)
   }
+}
+
+function restoreRelative(displayName: string): SimulatedMember {
+  const saved = JSON.parse(localStorage.getItem(RELATIVE_KEY_PREFIX + displayName) ?? '{}')
+  return createSimulatedMember({
+    apiUrl: readPreviewConfig().apiUrl,
+    displayName,
+    storage: createMemoryStorage(saved.items),
+    secureStorage: createMemorySecureStorage(saved.secureItems),
+  })
+}
+
+function saveRelative({ displayName, storage, secureStorage }: SimulatedMember): void {
+  const items = Object.fromEntries(storage.items)
+  const secureItems = Object.fromEntries(secureStorage.items)
+  localStorage.setItem(RELATIVE_KEY_PREFIX + displayName, JSON.stringify({ items, secureItems }))
 }

@@ -34,7 +34,7 @@ export function RoundControls(): ReactNode {
       </section>
       <section>
         <h2>3. Move the clock</h2>
-        <p>Then let the relatives reveal, sign on the phone, and let them sign.</p>
+        <p>Then let the relatives reveal. The organizer starts the signing, and everyone signs.</p>
         <ActionButton
           label="Pass the deadline"
           action={round?.state === 'open' ? () => advanceServerClock(round.deadline) : undefined}
