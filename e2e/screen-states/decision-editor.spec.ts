@@ -15,12 +15,15 @@ captureState(SCREEN, 'no-options', async ({ openDevice }) => {
   return page
 })
 
-captureState(SCREEN, 'one-option', async (fixtures) => {
-  const page = await openDraftScreen(fixtures, { options: SAMPLE_DECISION.options.slice(0, 1) })
-  await pressButton(page, 'Open round')
-  await expect(page.getByText('Add at least 2 options')).toBeVisible()
-  return page
-})
+captureState(
+  SCREEN,
+  'one-option',
+  (fixtures) => openDraftScreen(fixtures, { options: SAMPLE_DECISION.options.slice(0, 1) }),
+  async (page) => {
+    await pressButton(page, 'Open round')
+    await expect(page.getByText('Add at least 2 options')).toBeVisible()
+  },
+)
 
 captureState(SCREEN, 'three-options', async (fixtures) => {
   const page = await openDraftScreen(fixtures)

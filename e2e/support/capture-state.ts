@@ -18,14 +18,14 @@ const VARIANTS = [
 
 /**
  * Declares a test that drives the app into a state with `reachState`. For each variant it writes
- * a screenshot, and checks the layout and axe's rules. Large text remounts the footer, which closes
- * a sheet that it owns, so `openFooterSheet` runs for each variant in which no sheet is open.
+ * a screenshot, and checks the layout and axe's rules. Large text remounts the footer, which resets
+ * its sheet or message, so `pressFooterButton` runs for each variant in which no sheet is open.
  */
 export function captureState(
   testID: string,
   stateName: string,
   reachState: (fixtures: TestFixtures) => Promise<Page>,
-  openFooterSheet?: (page: Page) => Promise<void>,
+  pressFooterButton?: (page: Page) => Promise<void>,
 ) {
   test(`${testID}--${stateName}`, async ({ databaseUrl, server, openDevice }) => {
     const page = await reachState({ databaseUrl, server, openDevice })
@@ -35,7 +35,7 @@ export function captureState(
     for (const variant of VARIANTS) {
       const fileName = `${testID}--${stateName}--${variant.name}.png`
       await applyVariant(page, session, variant)
-      if (await page.getByRole('dialog').isHidden()) await openFooterSheet?.(page)
+      if (await page.getByRole('dialog').isHidden()) await pressFooterButton?.(page)
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) })
 
       await growViewportToContent(page)
