@@ -1,4 +1,3 @@
-import { intlFormat } from 'date-fns/intlFormat'
 import { useDevicePreferences, type DevicePreferences } from '@/shared/services'
 
 const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' } as const
@@ -18,6 +17,9 @@ const DATE_FORMATS = {
   calendarDate: { ...DATE_FIELDS, timeZone: 'UTC' },
 } as const
 
+/** Creating a formatter costs far more than using one. */
+const formatterCache = new Map<string, Intl.DateTimeFormat>()
+
 type DateFormat = keyof typeof DATE_FORMATS
 export type DateFormatter = (date: string | number | Date, format: DateFormat) => string
 
@@ -25,9 +27,17 @@ export function createDateFormatter({
   locale,
   timeZone,
 }: Pick<DevicePreferences, 'locale' | 'timeZone'>): DateFormatter {
-  return (date, format) => intlFormat(date, { timeZone, ...DATE_FORMATS[format] }, { locale })
+  return (date, format) =>
+    getFormatter(locale, { timeZone, ...DATE_FORMATS[format] }).format(new Date(date))
 }
 
 export function useFormatDate(): DateFormatter {
   return createDateFormatter(useDevicePreferences())
+}
+
+function getFormatter(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const cacheKey = JSON.stringify([locale, options])
+  const formatter = formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options)
+  formatterCache.set(cacheKey, formatter)
+  return formatter
 }

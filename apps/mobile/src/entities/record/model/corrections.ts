@@ -12,8 +12,8 @@ export interface Correction {
   text: string
 }
 
-export function listCorrections(round: RoundDetails): Correction[] {
-  return round.record.entries.flatMap(({ entry, signerName }) => {
+export function listCorrections(round: RoundDetails, afterSeq = 0): Correction[] {
+  return round.record.entries.slice(afterSeq).flatMap(({ entry, signerName }) => {
     const { seq, signerKey, createdAt, body } = entry
     if (body.kind !== 'correction') return []
     return {

@@ -6,7 +6,5 @@ import { listCorrections, type Correction } from './corrections'
 export function useNewCorrections(round: RoundDetails): Correction[] {
   const [initialEntryCount] = useState(round.record.entries.length)
   const ownKey = round.members.find((member) => member.isSelf)?.publicKey
-  return listCorrections(round).filter(
-    ({ seq, authorKey }) => seq > initialEntryCount && authorKey !== ownKey,
-  )
+  return listCorrections(round, initialEntryCount).filter(({ authorKey }) => authorKey !== ownKey)
 }
