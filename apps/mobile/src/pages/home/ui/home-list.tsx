@@ -1,5 +1,5 @@
 import type { DecisionList } from '@kinpact/sync'
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDecisionList } from '@/entities/decision'
@@ -31,7 +31,8 @@ export function HomeList<Item extends { id: string }>({
 }: HomeListProps<Item>): ReactNode {
   const { t } = useTranslation('home')
   const client = useClient()
-  const query = useDecisionList()
+  // Home stays mounted under Decision Editor, which saves on each keystroke.
+  const query = useDecisionList({ isSubscribed: useIsFocused() })
   const tabBarLayout = useTabBarLayout()
 
   return (
