@@ -14,11 +14,13 @@ const config = getDefaultConfig(__dirname)
 // The address is inlined into a cached module, which must not be reused for another address.
 config.cacheVersion = apiUrl
 
-// @hookform/resolvers requires the CommonJS build of react-hook-form, so an `import` of the same
-// package would bundle it a second time.
-config.resolver.resolveRequest = (context, moduleName, platform) => {
-  const isESMImport = context.isESMImport && moduleName !== 'react-hook-form'
-  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform)
-}
+// Babel's module transform shares its interop helpers, which Expo's repeats in each module.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false },
+})
+
+// Without `module`, @hookform/resolvers resolves to its CommonJS build, which adds a second copy of
+// react-hook-form to the bundle.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main']
 
 module.exports = withUniwindConfig(config, { cssEntryFile: './global.css' })

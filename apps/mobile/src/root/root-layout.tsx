@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { i18n } from '@/shared/i18n'
 import { createQueryClient, invalidateQueriesOnChange } from '@/shared/lib/query-client'
@@ -15,16 +14,14 @@ export function RootLayout(): ReactNode {
   useEffect(() => invalidateQueriesOnChange(client, queryClient), [client, queryClient])
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <I18nextProvider i18n={i18n}>
-          <QueryClientProvider client={queryClient}>
-            <SplashGate>
-              <RootStack />
-            </SplashGate>
-          </QueryClientProvider>
-        </I18nextProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <I18nextProvider i18n={i18n}>
+        <QueryClientProvider client={queryClient}>
+          <SplashGate>
+            <RootStack />
+          </SplashGate>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </KeyboardProvider>
   )
 }
