@@ -26,7 +26,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     timer = setTimeout(callback, delayMs)
   }
 
-  async function connect(): Promise<void> {
+  async function connectSocket(): Promise<void> {
     try {
       const url = await createSignedUrl()
       if (isStopped) return
@@ -50,14 +50,14 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
   }
 
   function scheduleReconnection(): void {
-    disconnect()
+    disconnectSocket()
     if (isStopped) return
     // The jitter spreads out the phones that one server restart disconnected together.
-    replaceTimer(connect, backoffMs * (0.5 + Math.random() / 2))
+    replaceTimer(connectSocket, backoffMs * (0.5 + Math.random() / 2))
     backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS)
   }
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     clearTimeout(timer)
     if (!socket) return
     socket.onopen = null
@@ -69,9 +69,9 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     socket = undefined
   }
 
-  void connect()
+  void connectSocket()
   return () => {
     isStopped = true
-    disconnect()
+    disconnectSocket()
   }
 }
