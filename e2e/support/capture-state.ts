@@ -36,6 +36,7 @@ export function captureState(
       const fileName = `${testID}--${stateName}--${variant.name}.png`
       await applyVariant(page, session, variant)
       if (await page.getByRole('dialog').isHidden()) await pressFooterButton?.(page)
+      for (const alert of await page.getByRole('alert').all()) await alert.scrollIntoViewIfNeeded()
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) })
 
       await growViewportToContent(page)

@@ -24,7 +24,7 @@ export function InfoRow({
   const isStacked = useIsStackedLayout()
   return (
     <View className={isStacked ? 'items-start gap-1' : 'flex-row gap-3'}>
-      <Icon name={icon} size={isStacked ? 30 : 22} tone={iconTone} />
+      <Icon name={icon} tone={iconTone} />
       <View className={cn('gap-0.5', isStacked ? 'self-stretch' : 'flex-1')}>
         <Text weight="semibold" tone={textTone}>
           {title}

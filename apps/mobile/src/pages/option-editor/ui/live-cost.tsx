@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormatAmount } from '@/shared/lib/use-format-amount'
 import { useDevicePreferences } from '@/shared/services'
-import { Text } from '@/shared/ui'
+import { AmountText } from '@/shared/ui'
 import { createCostSchema, type OptionFormControl } from '../model/option-form'
 
 interface LiveCostProps {
@@ -25,15 +25,15 @@ export function LiveCost({ control, currency }: LiveCostProps): ReactNode {
   return (
     <View className="grow justify-center">
       {costs && (
-        <Text weight="semibold" isTabular>
+        <AmountText weight="semibold">
           {t('laterMonthCost', { amount: formatAmount(costs.laterMonthCost) })}
-        </Text>
+        </AmountText>
       )}
-      <Text variant="secondary" isTabular>
+      <AmountText variant="secondary">
         {costs
           ? t('firstMonthCost', { amount: formatAmount(costs.firstMonthCost) })
           : t('costUnavailable')}
-      </Text>
+      </AmountText>
     </View>
   )
 }

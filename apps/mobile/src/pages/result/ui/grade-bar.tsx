@@ -86,7 +86,7 @@ export function GradeBar({ grades, median }: GradeBarProps): ReactNode {
 /** Has its own width, because a segment can be narrower than the icon. */
 function MedianMarker(): ReactNode {
   return (
-    <View className="-mt-1 -mb-1 w-5 items-center self-center">
+    <View className="-mt-1 -mb-1 w-7 items-center self-center">
       <Icon name="caret-down" size={18} />
     </View>
   )

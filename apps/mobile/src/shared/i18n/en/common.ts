@@ -12,7 +12,7 @@ export const common = {
   disclaimer: 'Figures are entered by your family; not advice',
   decrease: 'Fewer: {{label}}',
   increase: 'More: {{label}}',
-  parsedAmount: '= {{amount}}',
+  parsedAmount: '=\u00a0{{amount}}',
   untitledDecision: 'Untitled decision',
   displayName: {
     label: 'Your name',

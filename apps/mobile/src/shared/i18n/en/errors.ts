@@ -1,7 +1,7 @@
 export const errors = {
   offline: 'Offline – try again',
   server_unavailable: 'Kinpact is not answering right now. Try again in a few minutes.',
-  rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  rate_limited: 'Too many tries. You can try again within an hour.',
   code_not_found: 'Code not found',
   round_closed: 'Round closed',
   duplicate_display_name:

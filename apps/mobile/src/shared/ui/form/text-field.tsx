@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { cn } from '@/shared/lib/cn'
+import { AmountText } from '../amount-text'
 import { ErrorText } from '../error-text'
 import { Text, useFontStyle } from '../text'
 
@@ -77,7 +78,7 @@ export function TextField({
         {suffix !== undefined && <Text tone="muted">{suffix}</Text>}
       </View>
       <ErrorText message={errorMessage} />
-      {hint !== undefined && !errorMessage && <Text variant="secondary">{hint}</Text>}
+      {hint !== undefined && !errorMessage && <AmountText variant="secondary">{hint}</AmountText>}
     </View>
   )
 }
