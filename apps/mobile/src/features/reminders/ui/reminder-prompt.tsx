@@ -16,14 +16,16 @@ export function ReminderPrompt({ round }: { round: RoundSummary }): ReactNode {
   const areRemindersEnabled = useSettings().data?.areRemindersEnabled
 
   if (permission !== 'undetermined' || !areRemindersEnabled) return null
-  if (planReminders([round], client.getServerTime()).length === 0) return null
+  const [nextReminder] = planReminders([round], client.getServerTime())
+  if (!nextReminder) return null
+  const promptKey = nextReminder.kind === 'review' ? 'reviewPrompt' : 'prompt'
 
   return (
     <Card testID="reminder-prompt">
       <InfoRow
         icon="notifications-outline"
-        title={t('prompt.title')}
-        description={t('prompt.description')}
+        title={t(`${promptKey}.title`)}
+        description={t(`${promptKey}.description`)}
       />
       <AllowRemindersButton />
     </Card>

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import type { Correction } from '@/entities/record'
 import { RunAgainButton, SuccessorButton } from '@/features/replace-round'
 import { navigateHome } from '@/shared/lib/navigation'
 import { Button, Text } from '@/shared/ui'
@@ -16,16 +17,23 @@ interface ActionsProps {
   state: SignState
 }
 
+interface MainActionProps extends ActionsProps {
+  startForm: StartForm
+  newCorrections: Correction[]
+}
+
 export function MainAction({
   round,
   state,
   startForm,
-}: ActionsProps & { startForm: StartForm }): ReactNode {
+  newCorrections,
+}: MainActionProps): ReactNode {
   const { t } = useTranslation(['sign', 'common'])
 
   if (state === 'can_start') return <StartButton roundId={round.id} startForm={startForm} />
   // Staying in place while queued keeps the second tap of a double tap from hitting another action.
-  if (state === 'can_sign' || state === 'queued') return <SignButton round={round} />
+  if (state === 'can_sign' || state === 'queued')
+    return <SignButton round={round} newCorrections={newCorrections} />
   if (state === 'replaced' && !round.isKeyLost) return <SuccessorButton round={round} />
   if (state !== 'flagged' && round.nextAction === 'run_again')
     return <RunAgainButton roundId={round.id} />

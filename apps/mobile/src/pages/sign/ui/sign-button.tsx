@@ -2,15 +2,19 @@ import type { RoundDetails } from '@kinpact/sync'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { CorrectionsCard, useNewCorrections } from '@/entities/record'
+import { CorrectionsCard, type Correction } from '@/entities/record'
 import { useServices } from '@/shared/services'
 import { ActionError, Button, ConfirmSheet } from '@/shared/ui'
 
+interface SignButtonProps {
+  round: RoundDetails
+  newCorrections: Correction[]
+}
+
 /** Signs with one tap, unless a correction arrived while the member was reading. */
-export function SignButton({ round }: { round: RoundDetails }): ReactNode {
+export function SignButton({ round, newCorrections }: SignButtonProps): ReactNode {
   const { t } = useTranslation('sign')
   const { client, haptics } = useServices()
-  const newCorrections = useNewCorrections(round)
   const [isConfirming, setIsConfirming] = useState(false)
   const signRecord = useMutation({
     mutationFn: (readSeq: number) => client.signRecord(round.id, readSeq),

@@ -3,7 +3,12 @@ import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
-import { CorrectionsCard, listCorrections, useRecordAudit } from '@/entities/record'
+import {
+  CorrectionsCard,
+  listCorrections,
+  useNewCorrections,
+  useRecordAudit,
+} from '@/entities/record'
 import { SyncNotice, useRound, VerificationFailureNotice } from '@/entities/round'
 import { ReminderPrompt } from '@/features/reminders'
 import { DiscardedEntriesNotice } from '@/features/review-discarded-entries'
@@ -36,6 +41,7 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   // The form outlives its fields, so a typed note survives when another member starts first.
   const startForm = useStartForm(round)
+  const newCorrections = useNewCorrections(round)
   const state = getSignState(round)
   const discardedCount = round.record.discardedEntries.length
   const hasSigned = round.signingStatus === 'signed'
@@ -54,7 +60,14 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
       subtitle={t('subtitle')}
       scrollRef={scrollRef}
       onRefresh={() => client.auditRecord(round.id)}
-      footer={<MainAction round={round} state={state} startForm={startForm} />}
+      footer={
+        <MainAction
+          round={round}
+          state={state}
+          startForm={startForm}
+          newCorrections={newCorrections}
+        />
+      }
     >
       {round.verificationFailure && (
         <VerificationFailureNotice failure={round.verificationFailure} />

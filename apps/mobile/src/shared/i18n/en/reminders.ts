@@ -4,6 +4,10 @@ export const reminders = {
     description:
       'Your family can finish only if everyone comes back. Reminders never show names or amounts.',
   },
+  reviewPrompt: {
+    title: 'Get a reminder on the review date',
+    description: 'Reminders never show names or amounts.',
+  },
   allow: 'Allow reminders',
   channelName: 'Reminders',
   // These show on a locked screen, so they take no title, name or amount.
