@@ -1,3 +1,4 @@
+import '../../../../apps/mobile/global.css'
 import './control-panel.css'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
