@@ -23,7 +23,7 @@ export function createClient(dependencies: ClientDependencies): KinpactClient {
 
   const { ensureLoaded, deferMethods } = createLoadGate(async () => {
     await serverClock.loadOffset()
-    await store.load()
+    await store.loadDecisions()
     await deleteOpenedDrafts(store)
     triggers.updateConnections()
   })

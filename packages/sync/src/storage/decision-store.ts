@@ -10,9 +10,9 @@ const KEY_PREFIX = 'kinpact.decision.'
 /** Maps the stored decision to its next value. Undefined stands for no entry. */
 type Updater = (current: StoredDecision | undefined) => StoredDecision | undefined
 
-/** A write-through cache of one storage entry per decision. Reads are valid after `load`. */
+/** A write-through cache of one storage entry per decision. Reads are valid after `loadDecisions`. */
 export interface DecisionStore {
-  load(): Promise<void>
+  loadDecisions(): Promise<void>
   /** Throws `unreadable_decision` for an entry that could not be parsed. */
   findDecision(id: string): StoredDecision | undefined
   findDraft(id: string): StoredDraft | undefined
@@ -35,7 +35,7 @@ export function createDecisionStore(
   const unreadableIds = new Set<string>()
   const runExclusive = createKeyedMutex()
 
-  async function load(): Promise<void> {
+  async function loadDecisions(): Promise<void> {
     const entries = await runStorageOperation(async () => {
       const keys = await storage.getAllKeys()
       return storage.multiGet(keys.filter((key) => key.startsWith(KEY_PREFIX)))
@@ -101,7 +101,7 @@ export function createDecisionStore(
   }
 
   return {
-    load,
+    loadDecisions,
     findDecision,
     findDraft,
     findRound,
