@@ -31,15 +31,15 @@ interface RequestOutcome {
 
 interface RequestLog {
   requestId: string
-  finish(outcome: RequestOutcome): void
+  recordOutcome(outcome: RequestOutcome): void
 }
 
-/** Gives a request its ID. `finish` writes its one log line and records its duration. */
+/** Gives a request its ID. `recordOutcome` writes its one log line and records its duration. */
 export function startRequestLog({ logger, metrics }: Observability): RequestLog {
   const requestId = randomUUID()
   const startTime = performance.now()
 
-  function finish({ method, route, status, error }: RequestOutcome): void {
+  function recordOutcome({ method, route, status, error }: RequestOutcome): void {
     const durationMs = performance.now() - startTime
     metrics.requestDuration.observe({ method, route, status }, durationMs / 1000)
 
@@ -49,15 +49,15 @@ export function startRequestLog({ logger, metrics }: Observability): RequestLog 
     else logger.info(fields, 'request completed')
   }
 
-  return { requestId, finish }
+  return { requestId, recordOutcome }
 }
 
 export function logRequests(observability: Observability): RequestHandler {
   return (request, response, next) => {
-    const { requestId, finish } = startRequestLog(observability)
+    const { requestId, recordOutcome } = startRequestLog(observability)
     response.setHeader('X-Request-Id', requestId)
     response.on('close', () => {
-      finish({
+      recordOutcome({
         method: request.method,
         route: request.route?.path ?? 'unmatched',
         status: response.writableEnded ? response.statusCode : CLIENT_CLOSED_REQUEST_STATUS,

@@ -67,12 +67,12 @@ export function startLiveServer(
       assertBelowSocketLimit(roundRequest)
       webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
         registry.addSocket(roundRequest, webSocket)
-        requestLog.finish({ ...LIVE_ROUTE, status: 101 })
+        requestLog.recordOutcome({ ...LIVE_ROUTE, status: 101 })
       })
     } catch (error) {
       const response = mapError(error)
       refuseUpgrade(socket, response)
-      requestLog.finish({ ...LIVE_ROUTE, status: response.status, error })
+      requestLog.recordOutcome({ ...LIVE_ROUTE, status: response.status, error })
     }
   }
 
