@@ -3,6 +3,7 @@ import type { ServerConfig } from './config.js'
 import type { Clock } from './domain/clock.js'
 import { createApp } from './http/app.js'
 import type { HttpHandlers } from './http/http-server.js'
+import { installMessageClasses } from './http/message-classes.js'
 import { createRateLimits } from './http/rate-limits.js'
 import type { Observability } from './http/request-log.js'
 import { startLiveServer } from './live/live-server.js'
@@ -25,12 +26,14 @@ export function startApi({ config, backend, clock, logger, metrics }: ApiDepende
   const context = { repository: backend.repository, eventBus: backend.eventBus, clock }
   const observability = { logger, metrics }
   const rateLimits = createRateLimits(backend.createRateLimiter, config.limits)
+  const app = createApp({ config: config.http, context, rateLimits, observability })
   const liveServer = startLiveServer(config.live, context, observability)
   const deadlineTimer = startDeadlineTimer(context, logger)
 
   return {
-    handleRequest: createApp({ config: config.http, context, rateLimits, observability }),
+    handleRequest: app,
     handleUpgrade: liveServer.handleUpgrade,
+    messageClasses: installMessageClasses(app),
     checkDeadlines: deadlineTimer.checkNow,
     async stop() {
       liveServer.close()

@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage, type RequestListener } from 'node:h
 import type { AddressInfo } from 'node:net'
 import type { Duplex } from 'node:stream'
 import { StartupError } from '../startup-error.js'
+import type { MessageClasses } from './message-classes.js'
 
 const REQUEST_TIMEOUT_MS = 30_000
 /** Longer than the 60 s for which proxies commonly reuse an idle connection. */
@@ -14,6 +15,7 @@ export type UpgradeListener = (request: IncomingMessage, socket: Duplex, head: B
 export interface HttpHandlers {
   handleRequest: RequestListener
   handleUpgrade?: UpgradeListener
+  messageClasses?: MessageClasses
 }
 
 interface ListenAddress {
@@ -30,11 +32,15 @@ export interface HttpServer {
 }
 
 export async function startHttpServer(
-  { handleRequest, handleUpgrade }: HttpHandlers,
+  { handleRequest, handleUpgrade, messageClasses }: HttpHandlers,
   { host, port, variablePrefix = '' }: ListenAddress,
 ): Promise<HttpServer> {
   const server = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    {
+      ...messageClasses,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
     handleRequest,
   )
   if (handleUpgrade) server.on('upgrade', handleUpgrade)
