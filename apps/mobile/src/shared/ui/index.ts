@@ -1,6 +1,7 @@
 export * from './amount-text'
 export * from './button'
 export * from './card'
+export * from './deferred-content'
 export * from './divider'
 export * from './error-text'
 export * from './figure-row'

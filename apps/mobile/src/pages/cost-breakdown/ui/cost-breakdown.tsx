@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { useFormatAmount } from '@/shared/lib/use-format-amount'
 import { useServices } from '@/shared/services'
-import { IconButton, Notice, Text } from '@/shared/ui'
+import { DeferredContent, IconButton, Notice, Text } from '@/shared/ui'
 import { createCostDocument } from '../model/cost-document'
 import { listOptionFigures } from '../model/cost-figures'
 import { CostChart } from './cost-chart'
@@ -48,8 +48,10 @@ export function CostBreakdown({ snapshot, isFrozen = false }: CostBreakdownProps
         <Notice title={t('allZero.title')} description={t('allZero.description')} />
       )}
       <CostChart optionFigures={optionFigures} periodMonths={snapshot.periodMonths} />
-      <CostTable optionFigures={optionFigures} />
-      {isFrozen && <Text variant="secondary">{t('frozen')}</Text>}
+      <DeferredContent>
+        <CostTable optionFigures={optionFigures} />
+        {isFrozen && <Text variant="secondary">{t('frozen')}</Text>}
+      </DeferredContent>
     </CostsFrame>
   )
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ProgressSteps, VerificationFailureNotice } from '@/entities/round'
 import { RunAgainButton } from '@/features/replace-round'
-import { Card, InfoRow, Notice, Screen } from '@/shared/ui'
+import { Card, DeferredContent, InfoRow, Notice, Screen } from '@/shared/ui'
 import { findMainAction } from '../model/main-action'
 import { findVerdict } from '../model/verdict'
 import { InvalidGradesNotice, PoorMedianNotice } from './grade-notices'
@@ -49,14 +49,16 @@ export function VerifiedResult({ round, outcome }: VerifiedResultProps): ReactNo
       {verdict && <PoorMedianNotice median={verdict.median} />}
       {verdict && <InvalidGradesNotice outcome={outcome} />}
       <OwnPart round={round} options={verdict?.options ?? []} totals={totals} />
-      <GroupTotals totals={totals} currency={snapshot.currency} />
-      <OptionList round={round} outcome={outcome} />
-      {round.canRunAgain && mainAction !== 'run_again' && (
-        <Card>
-          <InfoRow icon="refresh" title={t('rerun.title')} description={t('rerun.description')} />
-          <RunAgainButton roundId={round.id} variant="secondary" />
-        </Card>
-      )}
+      <DeferredContent>
+        <GroupTotals totals={totals} currency={snapshot.currency} />
+        <OptionList round={round} outcome={outcome} />
+        {round.canRunAgain && mainAction !== 'run_again' && (
+          <Card>
+            <InfoRow icon="refresh" title={t('rerun.title')} description={t('rerun.description')} />
+            <RunAgainButton roundId={round.id} variant="secondary" />
+          </Card>
+        )}
+      </DeferredContent>
     </Screen>
   )
 }

@@ -13,7 +13,7 @@ import { SyncNotice, useRound, VerificationFailureNotice } from '@/entities/roun
 import { ReminderPrompt } from '@/features/reminders'
 import { DiscardedEntriesNotice } from '@/features/review-discarded-entries'
 import { useClient, useScreenProtection } from '@/shared/services'
-import { QueryBoundary, Screen, UnsavedChangesGuard } from '@/shared/ui'
+import { DeferredContent, QueryBoundary, Screen, UnsavedChangesGuard } from '@/shared/ui'
 import { findDisplayedTerms, getSignState } from '../model/sign-state'
 import { useStartForm } from '../model/start-form'
 import { AgreementCard } from './agreement-card'
@@ -89,9 +89,11 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
         corrections={listCorrections(round)}
       />
       {!hasSigned && roomQuestion}
-      {round.record.agreement && <SignerList round={round} />}
-      {round.nextAction === undefined && <ReminderPrompt round={round} />}
-      <SecondaryActions round={round} state={state} />
+      <DeferredContent>
+        {round.record.agreement && <SignerList round={round} />}
+        {round.nextAction === undefined && <ReminderPrompt round={round} />}
+        <SecondaryActions round={round} state={state} />
+      </DeferredContent>
       <UnsavedChangesGuard hasUnsavedChanges={startForm.formState.dirtyFields.note === true} />
     </Screen>
   )

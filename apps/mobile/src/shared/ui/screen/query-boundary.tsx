@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { FailureState, LoadingState, NotFoundState } from './query-states'
+import { LoadingScreen } from './loading-screen'
+import { FailureState, NotFoundState } from './query-states'
 import { Screen } from './screen'
 
 interface QueryBoundaryProps<Data> {
@@ -17,11 +18,11 @@ export function QueryBoundary<Data>({
   testID,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
+  if (query.isPending) return <LoadingScreen testID={testID} />
   if (query.isSuccess && query.data !== null) return children(query.data)
 
   return (
     <Screen testID={testID}>
-      {query.isPending && <LoadingState />}
       {query.isError && <FailureState error={query.error} onRetry={() => void query.refetch()} />}
       {query.isSuccess && <NotFoundState />}
     </Screen>
