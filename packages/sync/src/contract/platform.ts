@@ -28,6 +28,6 @@ export interface ClientDependencies {
   generateRandomBytes(byteCount: number): Uint8Array
   fetch(request: Request): Promise<Response>
   createWebSocket(url: string): WebSocket
-  /** Awaited before each curve operation. The default waits for a timer of 0 ms. */
+  /** Awaited before each long computation, such as a curve operation. Defaults to a 0 ms timer. */
   yieldToEventLoop?(): Promise<void>
 }

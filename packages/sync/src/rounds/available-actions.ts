@@ -7,6 +7,7 @@ import {
   hasCommitted,
   isOrganizer,
   isReplaced,
+  isSealed,
   isWritable,
   type RoundContext,
 } from './round-state'
@@ -65,7 +66,7 @@ export function canDelete(round: StoredRound, context: RoundContext): boolean {
 }
 
 export function findNextAction(round: StoredRound, context: RoundContext): NextAction | undefined {
-  if (context.isKeyLost) return undefined
+  if (context.isKeyLost || isSealed(round)) return undefined
   if (isReplaced(round)) return context.successorRoundId ? undefined : 'join_successor'
   if (canCommit(round, context) && getAnswerStatus(round) === 'not_answered') return 'answer'
   if (listPendingConsentReasons(round, context).length > 0) return 'consent'

@@ -4,7 +4,7 @@ export type RunBlockingTask = <Result>(task: () => Result) => Promise<Result>
 
 /**
  * Gives each task a turn of the event loop to itself, also when several rounds sync at once.
- * A task holds at most one curve operation, which takes up to 50 ms on Hermes.
+ * A task holds at most one curve operation, about 50 ms on Hermes, or other work of that length.
  */
 export function createBlockingTaskQueue(yieldToEventLoop = waitForTimer): RunBlockingTask {
   const mutex = new Mutex()

@@ -29,7 +29,7 @@ export function createServices(dependencies: ClientDependencies): Services {
   const onChange = (id: string): void => events.emit({ type: 'decision_changed', id })
 
   const runBlockingTask = createBlockingTaskQueue(dependencies.yieldToEventLoop)
-  const store = createDecisionStore(storage, onChange)
+  const store = createDecisionStore(storage, runBlockingTask, onChange)
   const keyStore = createDeviceKeyStore(dependencies, runBlockingTask)
   const api = createApiClient({
     ...dependencies,

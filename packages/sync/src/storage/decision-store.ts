@@ -1,11 +1,16 @@
 import { ClientError } from '../contract/errors'
 import type { KeyValueStorage } from '../contract/platform'
 import { createKeyedMutex } from '../keyed-mutex'
+import type { RunBlockingTask } from '../services/blocking-task-queue'
+import { readDecisions } from './read-decisions'
 import { runStorageOperation } from './storage-operation'
-import { decisionFormat, type StoredDecision, type StoredDraft } from './stored-decision'
+import {
+  DECISION_KEY_PREFIX,
+  decisionFormat,
+  type StoredDecision,
+  type StoredDraft,
+} from './stored-decision'
 import type { StoredRound } from './stored-round'
-
-const KEY_PREFIX = 'kinpact.decision.'
 
 /** Maps the stored decision to its next value. Undefined stands for no entry. */
 type Updater = (current: StoredDecision | undefined) => StoredDecision | undefined
@@ -29,6 +34,7 @@ export interface DecisionStore {
 
 export function createDecisionStore(
   storage: KeyValueStorage,
+  runBlockingTask: RunBlockingTask,
   onChange: (id: string) => void,
 ): DecisionStore {
   const decisionById = new Map<string, StoredDecision>()
@@ -36,14 +42,9 @@ export function createDecisionStore(
   const runExclusive = createKeyedMutex()
 
   async function loadDecisions(): Promise<void> {
-    const entries = await runStorageOperation(async () => {
-      const keys = await storage.getAllKeys()
-      return storage.multiGet(keys.filter((key) => key.startsWith(KEY_PREFIX)))
-    })
-    for (const [key, text] of entries) {
-      const id = key.slice(KEY_PREFIX.length)
-      const decision = decisionFormat.parse(text ?? '')
-      if (decision?.id === id) decisionById.set(id, decision)
+    // The cache fills in one task, so that a sync trigger never sees only some of the decisions.
+    for (const { id, decision } of await readDecisions(storage, runBlockingTask)) {
+      if (decision) decisionById.set(id, decision)
       else unreadableIds.add(id)
     }
   }
@@ -65,6 +66,14 @@ export function createDecisionStore(
     return decision?.kind === 'round' ? decision : undefined
   }
 
+  /** Runs for each replaced round of a list, so it avoids the sort in `listRounds`. */
+  function findRoundByCode(joinCode: string): StoredRound | undefined {
+    for (const decision of decisionById.values()) {
+      if (decision.kind === 'round' && decision.view.joinCode === joinCode) return decision
+    }
+    return undefined
+  }
+
   function listRounds(): StoredRound[] {
     const rounds = [...decisionById.values()].filter((decision) => decision.kind === 'round')
     return rounds.sort((left, right) => compareTimestamps(right.joinedAt, left.joinedAt))
@@ -81,13 +90,13 @@ export function createDecisionStore(
     const current = decisionById.get(id)
     if (current && decisionFormat.serialize(current) === text) return
 
-    await runStorageOperation(() => storage.setItem(KEY_PREFIX + id, text))
+    await runStorageOperation(() => storage.setItem(DECISION_KEY_PREFIX + id, text))
     decisionById.set(id, decision)
     onChange(id)
   }
 
   async function removeEntry(id: string): Promise<void> {
-    await runStorageOperation(() => storage.removeItem(KEY_PREFIX + id))
+    await runStorageOperation(() => storage.removeItem(DECISION_KEY_PREFIX + id))
     decisionById.delete(id)
     onChange(id)
   }
@@ -105,7 +114,7 @@ export function createDecisionStore(
     findDecision,
     findDraft,
     findRound,
-    findRoundByCode: (joinCode) => listRounds().find(({ view }) => view.joinCode === joinCode),
+    findRoundByCode,
     listDrafts,
     listRounds,
     listUnreadableIds: () => [...unreadableIds],

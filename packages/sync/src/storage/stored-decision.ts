@@ -3,6 +3,8 @@ import { z } from 'zod'
 import { storedRoundSchema } from './stored-round'
 import { createVersionedFormat } from './versioned-format'
 
+export const DECISION_KEY_PREFIX = 'kinpact.decision.'
+
 const optionSchema = roundDocumentSchema.shape.snapshot.shape.options.element
 
 export const storedDraftSchema = z.object({
