@@ -1,6 +1,7 @@
-import type { RoundInvitation, RoundView } from '@kinpact/api'
+import type { RoundInvitation } from '@kinpact/api'
+import { MAX_RECORD_ENTRY_COUNT } from '@kinpact/protocol'
 import { describe, expect, it } from 'vitest'
-import { alterResponses, dropAllRequests, dropResponses } from './support/interceptors'
+import { alterResponses, dropResponses, refuseRequests } from './support/interceptors'
 import { advanceClockPast, getDeadline, restartPhone, type Phone } from './support/phone'
 import {
   ANA,
@@ -11,6 +12,7 @@ import {
   createDecidedRound,
   createOpenRound,
   createSealedRound,
+  editStoredText,
   expectNoReveal,
   forgeDocument,
 } from './support/rounds'
@@ -61,6 +63,27 @@ describe('canRunAgain', () => {
   })
 })
 
+describe('the next action', () => {
+  it('is a rerun and not a signature if the record is full', async () => {
+    const { ben, roundId } = await createAgreedRound()
+    editStoredText(ben, roundId, (text) => {
+      const stored = JSON.parse(text)
+      const { record } = stored.data
+      record.entries = Array.from({ length: MAX_RECORD_ENTRY_COUNT }, () => record.entries[0])
+      return JSON.stringify(stored)
+    })
+
+    expect(await restartPhone(ben).getRound(roundId)).toHaveProperty('nextAction', 'run_again')
+  })
+
+  it('is not a rerun if the server has lost the round', async () => {
+    const { ben, roundId } = await createAgreedRound()
+    ben.setInterceptor(refuseRequests('GET view', 404, 'not_found'))
+
+    expect(await ben.syncRound(roundId)).toHaveProperty('nextAction', undefined)
+  })
+})
+
 describe('a rerun draft', () => {
   it('copies the options once for a double tap', async () => {
     const { ana, round } = await createOpenRound()
@@ -98,73 +121,6 @@ describe('a rerun draft', () => {
     expect(rounds.filter(({ nextAction }) => nextAction)).toMatchObject([
       { state: 'open', deadline },
     ])
-  })
-})
-
-describe('a replaced round', () => {
-  it('offers its successor', async () => {
-    const { ana, ben, roundId } = await createOpenRound()
-
-    const { joinCode } = await ana.rerunRound(roundId)
-
-    expect(await ben.syncRound(roundId)).toMatchObject({
-      stalledReason: 'replaced',
-      successor: { joinCode },
-      nextAction: 'join_successor',
-      canDelete: true,
-    })
-  })
-
-  it('links to its successor once that is joined', async () => {
-    const { ana, ben, roundId } = await createOpenRound()
-    const rerun = await ana.rerunRound(roundId)
-    await ben.syncRound(roundId)
-
-    await ben.client.joinSuccessor(roundId)
-
-    expect(ben.events.at(-1)).toEqual({ type: 'decision_changed', id: roundId })
-    expect(await ben.getRound(roundId)).toMatchObject({
-      successor: { roundId: rerun.id },
-      nextAction: undefined,
-    })
-  })
-
-  it('passes the display name to its successor, and no answers', async () => {
-    const { ana, ben, roundId } = await createDecidedRound()
-    await ana.rerunRound(roundId)
-    await ben.syncRound(roundId)
-
-    const successorId = await ben.client.joinSuccessor(roundId)
-
-    expect((await ben.getRound(successorId)).members[1]).toMatchObject({
-      displayName: 'Ben',
-      isSelf: true,
-    })
-    expect(await ben.client.getAnswerDraft(successorId)).toBeNull()
-  })
-
-  it('discards a queued signature and says why', async () => {
-    const { ana, ben, roundId } = await createAgreedRound()
-    ben.setInterceptor(dropAllRequests)
-    await ben.signRecord(roundId)
-
-    await ana.rerunRound(roundId)
-
-    const { record } = await restartPhone(ben).syncRound(roundId)
-    expect(record.discardedEntries).toEqual([
-      { body: { kind: 'signature' }, cause: 'round_replaced' },
-    ])
-  })
-
-  it('refuses an unrelated round as its successor', async () => {
-    const { ana, ben, roundId } = await createOpenRound()
-    const { joinCode } = await ana.openRound()
-    ben.setInterceptor(
-      alterResponses<RoundView>('GET view', (view) => (view.nextJoinCode = joinCode)),
-    )
-    await ben.syncRound(roundId)
-
-    await expect(ben.client.joinSuccessor(roundId)).rejects.toHaveProperty('code', 'invalid_round')
   })
 })
 

@@ -116,11 +116,12 @@ describe('startAutomaticSync', () => {
     expect(phone.createWebSocket).not.toHaveBeenCalled()
   })
 
-  it('closes the socket of a round that is replaced', async () => {
+  it('closes the socket of a replaced round that no longer offers its successor', async () => {
     const { ana, ben, roundId } = await createOpenRound()
     const phone = restartWithDeadSockets(ben)
     await startAutomaticSync(phone)
-    await ana.rerunRound(roundId)
+    const successor = await ana.rerunRound(roundId)
+    advanceClockPast(successor.deadline)
 
     await phone.syncRound(roundId)
 

@@ -36,6 +36,8 @@ export function createDecisionActions({ store, keyStore, roundCache }: Services)
         const { id, ownKey, ownPartialSum } = round
         return { kind: 'tombstone', id, ownKey, ownPartialSum }
       })
+      // The round that this one replaced no longer links to it.
+      roundCache.evictStaleRounds()
     },
   }
 }

@@ -1,10 +1,10 @@
 import type { RoundDocument } from '@kinpact/api'
 import { ClientError } from '../contract/errors'
 import type { Invitation } from '../contract/round'
-import { catchNoAccess } from '../engine/api-errors'
+import { catchNoAccess, isClosedToJoining } from '../engine/api-errors'
 import { findMember } from '../rounds/round-state'
 import type { Services } from '../services/services'
-import { requireRound } from '../storage/decision-access'
+import { requireRound, updateRound } from '../storage/decision-access'
 import { validateJoinCode, validateText } from './input-validation'
 import { storeRound, verifyRound } from './store-round'
 
@@ -77,11 +77,21 @@ export function createJoinActions(services: Services): JoinActions {
       throw new ClientError('action_unavailable', `Round ${roundId} has no successor.`)
     }
 
-    const { round } = await lookUpInvitation(joinCode)
-    if (round.previousRoundId !== roundId) {
-      throw new ClientError('invalid_round', `Round ${round.id} does not replace round ${roundId}.`)
+    try {
+      const { round } = await lookUpInvitation(joinCode)
+      if (round.previousRoundId !== roundId) {
+        throw new ClientError(
+          'invalid_round',
+          `Round ${round.id} does not replace round ${roundId}.`,
+        )
+      }
+      return await joinRound({ joinCode, displayName: ownMember.displayName })
+    } catch (error) {
+      if (isClosedToJoining(error)) {
+        await updateRound(store, roundId, () => ({ successorStatus: 'closed' }))
+      }
+      throw error
     }
-    return joinRound({ joinCode, displayName: ownMember.displayName })
   }
 
   return { findInvitation, joinRound, joinSuccessor }

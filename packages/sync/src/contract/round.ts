@@ -87,8 +87,14 @@ export interface RoundSummary {
   /** True while the outbox holds a write for this round. */
   hasQueuedWrites: boolean
   isKeyLost: boolean
-  /** Present once "Run again" replaced this round. `roundId` is set once this phone joined it. */
-  successor?: { joinCode: string; roundId?: string }
+  /** Present once "Run again" replaced this round. */
+  successor?: {
+    joinCode: string
+    /** Set while this phone holds the successor. */
+    roundId?: string
+    /** True once the server has said that this member can no longer join it. */
+    isClosed?: boolean
+  }
   verificationFailure?: VerificationFailure
   /** Present once the record has its first entry. */
   agreementSummary?: { chosenOptionId: string; createdAt: string; reviewDate?: string }

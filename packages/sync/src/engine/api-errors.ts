@@ -14,6 +14,11 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && !TRANSIENT_CODES.includes(error.code)
 }
 
+/** True if the round can never take this key as a new member. */
+export function isClosedToJoining(error: unknown): boolean {
+  return isRefusal(error) && ['closed', 'member_limit_reached', 'not_found'].includes(error.code)
+}
+
 /** Resolves to the code with which the server refused `write`, or to null if it is stored. */
 export async function catchRefusal(write: Promise<unknown>): Promise<ApiErrorCode | null> {
   try {

@@ -1,10 +1,11 @@
 import type { RecordEntry } from '@kinpact/api'
-import { createRecordEntry, hashCanonicalJson, MAX_RECORD_ENTRY_COUNT } from '@kinpact/protocol'
+import { createRecordEntry, hashCanonicalJson } from '@kinpact/protocol'
 import type { DiscardedEntry } from '../contract/record'
 import {
   findRoomProviderKey,
   getHeadHash,
   isRecordFlagged,
+  isRecordFull,
   listEntries,
 } from '../rounds/record-state'
 import { isReplaced } from '../rounds/round-state'
@@ -41,7 +42,7 @@ function findDiscardCause(
 ): DiscardedEntry['cause'] | undefined {
   const entries = listEntries(round)
   if (isReplaced(round)) return 'round_replaced'
-  if (entries.length >= MAX_RECORD_ENTRY_COUNT) return 'record_full'
+  if (isRecordFull(round)) return 'record_full'
   if (body.kind === 'agreement' && entries.length > 0) return 'agreement_exists'
   if (body.kind === 'room_acceptance' && findRoomProviderKey(round)) return 'room_taken'
 

@@ -1,4 +1,4 @@
-import { hasQueuedWrites } from '../rounds/available-actions'
+import { hasQueuedWrites, isSuccessorOffered } from '../rounds/available-actions'
 import { isRecordFlagged } from '../rounds/record-state'
 import { isReplaced, isReportedDecided, isSealed, type RoundContext } from '../rounds/round-state'
 import type { StoredRound } from '../storage/stored-round'
@@ -9,7 +9,8 @@ const RETRY_INTERVAL_MS = 3000
 /** An active round gets a socket and a poll without being watched. */
 export function isRoundActive(round: StoredRound, context: RoundContext): boolean {
   if (context.isKeyLost) return false
-  return hasQueuedWrites(round, context) || !(isSealed(round) || isReplaced(round))
+  if (hasQueuedWrites(round, context) || isSuccessorOffered(round, context)) return true
+  return !isSealed(round) && !isReplaced(round)
 }
 
 /** Returns the time until the next poll, retry or deadline, whichever is first. */

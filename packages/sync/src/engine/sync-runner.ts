@@ -6,6 +6,7 @@ import { createEventEmitter } from '../services/event-emitter'
 import type { Services } from '../services/services'
 import { requireRound } from '../storage/decision-access'
 import { checkStoredRecord } from './check-stored-record'
+import { pullSuccessor } from './pull-successor'
 import { createRoundSession } from './round-session'
 import { runSession } from './run-session'
 import { isRoundActive } from './sync-policy'
@@ -41,6 +42,7 @@ export function createSyncRunner(services: Services): SyncRunner {
     try {
       const session = await createRoundSession(services, requireRound(store, roundId))
       await runSession(session, isAudit).finally(serverClock.saveOffset)
+      await pullSuccessor(services, session)
       reportSuccess()
     } catch (error) {
       if (isAudit) pendingAuditRoundIds.add(roundId)

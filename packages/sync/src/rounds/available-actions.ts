@@ -1,6 +1,6 @@
 import type { AnswerStatus, NextAction } from '../contract/round'
 import type { StoredRound } from '../storage/stored-round'
-import { isRecordFlagged } from './record-state'
+import { isRecordFlagged, isRecordFull } from './record-state'
 import { isRevealQueued, listPendingConsentReasons } from './reveal-rule'
 import {
   getRoundPhase,
@@ -65,21 +65,29 @@ export function canDelete(round: StoredRound, context: RoundContext): boolean {
   }
 }
 
+/** True while the round has a successor that the member has not joined and may still join. */
+export function isSuccessorOffered(round: StoredRound, context: RoundContext): boolean {
+  if (!round.view.nextJoinCode) return false
+  return !round.successorStatus && !context.successorRoundId
+}
+
 export function findNextAction(round: StoredRound, context: RoundContext): NextAction | undefined {
   if (context.isKeyLost || isSealed(round)) return undefined
-  if (isReplaced(round)) return context.successorRoundId ? undefined : 'join_successor'
+  if (isReplaced(round)) return isSuccessorOffered(round, context) ? 'join_successor' : undefined
   if (canCommit(round, context) && getAnswerStatus(round) === 'not_answered') return 'answer'
   if (listPendingConsentReasons(round, context).length > 0) return 'consent'
+  if (needsRerun(round, context)) return canRunAgain(round, context) ? 'run_again' : undefined
 
   const signingStatus = getSigningStatus(round, context)
   if (signingStatus === 'can_start') return 'start_signing'
-  if (signingStatus === 'can_sign') return 'sign'
-  return needsRerun(round, context) && canRunAgain(round, context) ? 'run_again' : undefined
+  return signingStatus === 'can_sign' ? 'sign' : undefined
 }
 
 /** A stall counts only once the server reports it, since the others may have finished in time. */
 function needsRerun(round: StoredRound, context: RoundContext): boolean {
   if (hasQueuedWrites(round, context)) return false
+  // A server that has lost the round refuses every rerun of it.
+  if (round.verificationFailure === 'round_changed') return false
   return round.view.state === 'stalled' || isUnsealable(round, context)
 }
 
@@ -87,6 +95,7 @@ function isUnsealable(round: StoredRound, context: RoundContext): boolean {
   return (
     hasNoFeasibleOption(round) ||
     isRecordFlagged(round) ||
+    isRecordFull(round) ||
     getSigningStatus(round, context) === 'mismatch'
   )
 }

@@ -1,5 +1,5 @@
 import type { AgreementBody, RecordEntry, RecordEntryBody } from '@kinpact/api'
-import { getAgreement, listSignerKeys } from '@kinpact/protocol'
+import { getAgreement, listSignerKeys, MAX_RECORD_ENTRY_COUNT } from '@kinpact/protocol'
 import type { StoredRound } from '../storage/stored-round'
 
 export function listEntries({ record }: StoredRound): RecordEntry[] {
@@ -29,4 +29,8 @@ export function hasQueuedEntry({ outbox }: StoredRound, kind: RecordEntryBody['k
 
 export function isRecordFlagged({ record }: StoredRound): boolean {
   return record.flags.length > 0 || record.corruptSeqs.length > 0
+}
+
+export function isRecordFull({ record }: StoredRound): boolean {
+  return record.entries.length >= MAX_RECORD_ENTRY_COUNT
 }

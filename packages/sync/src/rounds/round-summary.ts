@@ -23,7 +23,11 @@ export function deriveRoundSummary(round: StoredRound, context: RoundContext): R
     hasQueuedWrites: hasQueuedWrites(round, context),
     isKeyLost: context.isKeyLost,
     successor: view.nextJoinCode
-      ? { joinCode: view.nextJoinCode, roundId: context.successorRoundId }
+      ? {
+          joinCode: view.nextJoinCode,
+          roundId: context.successorRoundId,
+          isClosed: round.successorStatus === 'closed',
+        }
       : undefined,
     verificationFailure: round.verificationFailure,
     agreementSummary: summarizeAgreement(round),

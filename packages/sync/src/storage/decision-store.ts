@@ -18,6 +18,8 @@ type Updater = (current: StoredDecision | undefined) => StoredDecision | undefin
 /** A write-through cache of one storage entry per decision. Reads are valid after `loadDecisions`. */
 export interface DecisionStore {
   loadDecisions(): Promise<void>
+  /** Also true for a tombstone and for an unreadable entry. */
+  hasEntry(id: string): boolean
   /** Throws `unreadable_decision` for an entry that could not be parsed. */
   findDecision(id: string): StoredDecision | undefined
   findDraft(id: string): StoredDraft | undefined
@@ -111,6 +113,7 @@ export function createDecisionStore(
 
   return {
     loadDecisions,
+    hasEntry: (id) => decisionById.has(id) || unreadableIds.has(id),
     findDecision,
     findDraft,
     findRound,

@@ -113,6 +113,8 @@ export const storedRoundSchema = z.object({
   reveals: z.array(revealSchema),
   outcome: outcomeSchema.optional(),
   record: recordSchema,
+  /** Absent while the member may still join the round that replaced this one. */
+  successorStatus: z.enum(['joined', 'closed']).optional(),
   verificationFailure: z
     .enum([
       'round_changed',

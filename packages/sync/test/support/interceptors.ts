@@ -20,6 +20,11 @@ export function replaceResponses(route: string, createResponse: () => Response):
   return async (request, forward) => (request.route === route ? createResponse() : forward())
 }
 
+/** Answers `route` with an API error, without asking the server. */
+export function refuseRequests(route: string, status: number, code: string): Interceptor {
+  return replaceResponses(route, () => Response.json({ code, message: '' }, { status }))
+}
+
 /** `alter` mutates the body of each successful response. */
 export function alterResponses<Body>(route: string, alter: (body: Body) => unknown): Interceptor {
   return async (request, forward) => {
