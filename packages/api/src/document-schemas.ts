@@ -13,11 +13,11 @@ import type {
 
 export const publicKeySchema = z.string().regex(/^[0-9a-f]{64}$/)
 export const timestampSchema = z.iso.datetime()
+export const gradeSchema = z.enum(['Excellent', 'VeryGood', 'Good', 'Fair', 'Poor', 'Reject'])
 
 const idSchema = z.guid()
 const countSchema = z.int().nonnegative()
 const amountSchema = countSchema.max(999_999_999_999)
-const gradeSchema = z.enum(['Excellent', 'VeryGood', 'Good', 'Fair', 'Poor', 'Reject'])
 const signedDocumentShape = { version: z.literal(1), signature: z.string() }
 const memberDocumentShape = {
   ...signedDocumentShape,

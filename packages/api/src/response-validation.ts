@@ -9,7 +9,7 @@ const SURROGATE = /[\ud800-\udfff]/
  * one was added to a signed document.
  */
 export function isValidBody<Body>(body: unknown, schema: z.ZodType<Body>): body is Body {
-  // On Hermes, compiling a validator takes milliseconds and does not make it faster.
+  // On Hermes, compiling a validator takes milliseconds, more than it saves on a few responses.
   return schema.safeParse(body, { jitless: true }).success && hasCanonicalForm(body, MAX_JSON_DEPTH)
 }
 

@@ -16,7 +16,7 @@ const members = createMembers(3)
 const [author, ...otherMembers] = members
 const commitment = createTestCommitment(author, otherMembers)
 
-function resignCommitment(overrides) {
+function signCommitmentAgain(overrides) {
   return signDocument({ ...commitment, ...overrides, signature: undefined }, author)
 }
 
@@ -83,7 +83,7 @@ describe('verifyCommitment', () => {
       { shares: commitment.shares.filter((share) => share !== ownShare) },
     ],
   ])('rejects a signed commitment with %s', (_, overrides) => {
-    expect(verifyCommitment(resignCommitment(overrides), { roundId, roundHash })).toBe(false)
+    expect(verifyCommitment(signCommitmentAgain(overrides), { roundId, roundHash })).toBe(false)
   })
 })
 

@@ -8,7 +8,7 @@ const DEADLINE_OFFSET_MS = 2 * 60 * 60 * 1000
 const FAULT_PROBABILITIES = [0.05, 0.1, 0.25]
 const MAX_OPEN_ATTEMPT_COUNT = 200
 
-/** Plays a round and its reruns under faults, then lets everyone return. Resolves to their IDs. */
+/** Runs a round and its reruns under faults, then finishes them without. Resolves to their IDs. */
 export async function runScenario(environment: Environment): Promise<string[]> {
   const { phones, random } = environment
   const organizer = random.pickItem(phones)
@@ -18,7 +18,7 @@ export async function runScenario(environment: Environment): Promise<string[]> {
   let round = await openRound(environment, organizer, draftId)
   while (round) {
     roundIds.push(round.id)
-    round = await playRound(environment, round)
+    round = await simulateRound(environment, round)
   }
   await finishRounds(environment, roundIds)
   return roundIds
@@ -52,26 +52,26 @@ async function openRound(
 }
 
 /** Resolves to the round that replaced `round`, if any. */
-async function playRound(
+async function simulateRound(
   environment: Environment,
   round: RoundDetails,
 ): Promise<RoundDetails | undefined> {
   const { server, random } = environment
-  await playTurns(environment, round, random.generateInteger(3, 6))
+  await simulatePasses(environment, round, random.generateInteger(3, 6))
   const earlySuccessor = random.generateBoolean(0.05) && (await rerunRound(environment, round.id))
   if (earlySuccessor) return earlySuccessor
 
   server.clock.set(new Date(round.deadline))
-  await playTurns(environment, round, random.pickItem([1, 4, 8, 12]))
+  await simulatePasses(environment, round, random.pickItem([1, 4, 8, 12]))
   if (random.generateBoolean(0.4)) {
     server.clock.set(new Date(round.revealWindowEnd))
-    await playTurns(environment, round, random.generateInteger(1, 5))
+    await simulatePasses(environment, round, random.generateInteger(1, 5))
   }
   return random.generateBoolean(0.25) ? rerunRound(environment, round.id) : undefined
 }
 
 /** In each pass, every member who is not silent starts one action. Their requests interleave. */
-async function playTurns(
+async function simulatePasses(
   environment: Environment,
   round: RoundDetails,
   passCount: number,
@@ -84,7 +84,7 @@ async function playTurns(
     while (waitingPhones.size > 0) {
       const phone = random.pickItem([...waitingPhones])
       waitingPhones.delete(phone)
-      playTurn(environment, phone, round)
+      simulateAction(environment, phone, round)
         .catch(ignoreClientError)
         .catch((error: unknown) => unexpectedErrors.push(error))
       await network.deliverMessages(random.pickItem([0, 3, 8, 20]))
@@ -92,7 +92,7 @@ async function playTurns(
   }
 }
 
-async function playTurn(
+async function simulateAction(
   { random }: Environment,
   phone: Phone,
   { id, joinCode }: RoundDetails,
@@ -108,8 +108,8 @@ async function playTurn(
     if (previousRound) return client.joinSuccessor(previousRound.id)
     return client.joinRound({ joinCode, displayName })
   }
-  const isOptionalTurn = random.generateBoolean(round.canAcceptRoom ? 0.6 : 0.25)
-  if (isOptionalTurn) return performOptionalAction(phone, round, random)
+  const isOptionalAction = random.generateBoolean(round.canAcceptRoom ? 0.6 : 0.25)
+  if (isOptionalAction) return performOptionalAction(phone, round, random)
   return (await performNextAction(phone, round, random)) || client.syncRound(id)
 }
 

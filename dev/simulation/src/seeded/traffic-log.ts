@@ -22,8 +22,8 @@ export function createTrafficLog(
   function checkReveal(memberKey: string, roundId: string): void {
     const view = latestViews.get(memberKey + roundId)
     const consentedReasons: string[] = getConsentedReasons(memberKey, roundId)
-    const obstacles = view ? listRevealObstacles(view) : ['no_view']
-    revealViolations.push(...obstacles.filter((obstacle) => !consentedReasons.includes(obstacle)))
+    const blockers = view ? listRevealBlockers(view) : ['no_view']
+    revealViolations.push(...blockers.filter((blocker) => !consentedReasons.includes(blocker)))
   }
 
   return {
@@ -57,16 +57,16 @@ function parseDocument({ method, path, requestBody }: Exchange): SignedDocument 
   return path === '/rounds' ? body.round : body
 }
 
-/** Consent removes an obstacle that is a `ConsentReason`. Nothing removes the others. */
-function listRevealObstacles({ round, members, state, stalledReason }: RoundView): string[] {
+/** Consent removes a blocker that is a `ConsentReason`. Nothing removes the others. */
+function listRevealBlockers({ round, members, state, stalledReason }: RoundView): string[] {
   const committedMembers = members.filter(({ committedAt }) => committedAt)
   const committedKeys = committedMembers.map(({ publicKey }) => publicKey).sort()
 
-  const obstacles: string[] = stalledReason ? [stalledReason] : []
-  if (state === 'open') obstacles.push('open')
-  if (committedKeys.length === 2) obstacles.push('two_members')
+  const blockers: string[] = stalledReason ? [stalledReason] : []
+  if (state === 'open') blockers.push('open')
+  if (committedKeys.length === 2) blockers.push('two_members')
   if (!isDeepStrictEqual(round.previousMemberKeys ?? committedKeys, committedKeys)) {
-    obstacles.push('members_changed')
+    blockers.push('members_changed')
   }
-  return obstacles
+  return blockers
 }

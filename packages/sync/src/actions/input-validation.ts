@@ -1,5 +1,5 @@
-import { roundDocumentSchema, type Snapshot } from '@kinpact/api'
-import { GRADES, MAX_DAYS_PER_MONTH } from '@kinpact/decision'
+import { gradeSchema, roundDocumentSchema, type Snapshot } from '@kinpact/api'
+import { MAX_DAYS_PER_MONTH } from '@kinpact/decision'
 import { isSupportedCurrency, MAX_AMOUNT_MINOR_UNITS } from '@kinpact/money'
 import { parseJoinCode, parseText, type TextKind } from '@kinpact/protocol'
 import { z } from 'zod'
@@ -58,7 +58,7 @@ export function validateSnapshot(draft: DraftFields): Snapshot {
 }
 
 export function validateAnswers(answers: Answers, { options }: Snapshot): Answers {
-  const gradesShape = Object.fromEntries(options.map(({ id }) => [id, z.enum(GRADES)]))
+  const gradesShape = Object.fromEntries(options.map(({ id }) => [id, gradeSchema]))
   const schema = z.object({ capacity: capacitySchema, gradeByOptionId: z.object(gradesShape) })
   return parseInput(schema, answers, 'answers')
 }

@@ -27,17 +27,17 @@ export async function openRound(services: Services, input: OpenRoundInput): Prom
   const document = await signRound(services, draft, validateDeadline(input.deadline))
   const view = await postRound(services, document, displayName)
 
-  const isAsRequested =
+  const matchesRequest =
     view.round.signature === document.signature && view.members[0]?.displayName === displayName
-  if (!isAsRequested) {
+  if (!matchesRequest) {
     await prepareReplacement(services, document, view)
     await markAsRerun(services, draft)
     return openRound(services, input)
   }
 
   await storeRound(services, { document, view, openedDraftId: draft.id })
-  const wasEditedMeanwhile = (store.findDraft(draft.id) ?? draft) !== draft
-  await (wasEditedMeanwhile ? markAsRerun(services, draft) : deleteDraft(store, draft.id))
+  const wasEditedConcurrently = (store.findDraft(draft.id) ?? draft) !== draft
+  await (wasEditedConcurrently ? markAsRerun(services, draft) : deleteDraft(store, draft.id))
   return document.id
 }
 

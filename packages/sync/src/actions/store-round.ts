@@ -1,15 +1,15 @@
 import type { RoundDocument, RoundView } from '@kinpact/api'
 import { hashCanonicalJson, isSameJson, verifyRoundDocument } from '@kinpact/protocol'
 import { ClientError } from '../contract/errors'
-import { toStoredView } from '../engine/pull-view'
 import { listVerifiedMemberKeys } from '../rounds/round-state'
 import type { Services } from '../services/services'
 import { insertRound } from '../storage/decision-access'
+import { toStoredView } from '../storage/stored-view'
 
 /** Throws `invalid_round` unless `document` is safe to join. */
 export async function verifyRound(services: Services, document: RoundDocument): Promise<void> {
   const isValid = await services.runBlockingTask(() => verifyRoundDocument(document))
-  if (isValid && !misstatesPreviousMembers(services, document)) return
+  if (isValid && !hasInvalidPreviousMemberKeys(services, document)) return
   throw new ClientError('invalid_round', `The document of round ${document.id} does not verify.`)
 }
 
@@ -47,7 +47,7 @@ export async function storeRound(
 }
 
 /** A wrong `previousMemberKeys` would skip the consent that a changed group requires. */
-function misstatesPreviousMembers({ store }: Services, document: RoundDocument): boolean {
+function hasInvalidPreviousMemberKeys({ store }: Services, document: RoundDocument): boolean {
   const previousRound = store.listRounds().find(({ id }) => id === document.previousRoundId)
   if (!previousRound?.outcome) return false
   return !isSameJson(document.previousMemberKeys, listVerifiedMemberKeys(previousRound))

@@ -40,7 +40,7 @@ export interface MembershipActions {
 export interface AnswerActions {
   getAnswerDraft(roundId: string): Promise<AnswerDraft | null>
   saveAnswerDraft(roundId: string, answerDraft: AnswerDraft): Promise<void>
-  /** Resolves to null if the member has not answered, or if the key is lost. */
+  /** Resolves to null if the member has not answered in time, or if the key is lost. */
   getOwnAnswers(roundId: string): Promise<Answers | null>
   commitAnswers(roundId: string, answers: Answers): Promise<void>
   recommitAnswers(roundId: string): Promise<void>
@@ -80,7 +80,7 @@ export type ClientEvent =
 
 /** An expected sync failure does not reject; it shows in `getSyncStatus` or on the round. */
 export interface SyncActions {
-  /** Sends the round's outbox, then fetches, verifies and stores what is new. */
+  /** Fetches, verifies and stores what is new, then sends the round's outbox. */
   syncRound(roundId: string): Promise<void>
   syncAllRounds(): Promise<void>
   /** Compares the server's whole record with this phone's copy, and flags each difference. */

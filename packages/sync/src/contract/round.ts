@@ -25,8 +25,8 @@ export type ConsentReason = 'two_members' | 'members_changed' | 'reveal_timeout'
 
 export type SigningStatus =
   /**
-   * No verified result, no feasible option, no own commitment, a lost key, a replaced round, or a
-   * flagged record.
+   * No verified result, no feasible option, no own commitment, a lost key, a replaced round, a
+   * failed verification, or a flagged record.
    */
   | 'unavailable'
   | 'waiting_to_start'

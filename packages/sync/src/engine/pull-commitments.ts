@@ -10,7 +10,12 @@ import {
   type ShareKeys,
 } from '@kinpact/protocol'
 import type { VerificationFailure } from '../contract/round'
-import { hasCommitted, isReplaced, isReportedDecided } from '../rounds/round-state'
+import {
+  hasCommitted,
+  isReplaced,
+  isReportedDecided,
+  listCommittedMemberKeys,
+} from '../rounds/round-state'
 import type { RoundSecrets } from '../storage/round-secrets'
 import type { StoredRound } from '../storage/stored-round'
 import { findOwnGrades } from './own-grades'
@@ -47,18 +52,14 @@ function needsCommitments(round: StoredRound): boolean {
 }
 
 function findSetFailure(round: StoredRound, commitments: Commitment[]): VerificationFailure | null {
-  const { ownKey, ownPartialSum, view } = round
+  const { ownKey, ownPartialSum } = round
   const authorKeys = commitments.map(({ memberKey }) => memberKey)
   if (!authorKeys.every((key) => hasCommitted(round, key))) return 'invalid_commitment'
 
-  const committedMembers = view.members.filter((member) => member.hasCommitted)
   const [firstAuthorKey] = authorKeys
-  if (
-    !firstAuthorKey ||
-    committedMembers.some(({ publicKey }) => !authorKeys.includes(publicKey))
-  ) {
-    return 'missing_commitment'
-  }
+  const hasEveryCommitment = listCommittedMemberKeys(round).every((key) => authorKeys.includes(key))
+  if (!firstAuthorKey || !hasEveryCommitment) return 'missing_commitment'
+
   if (ownPartialSum && ownPartialSum.commitmentSetHash !== hashCommitmentSet(commitments)) {
     return 'commitment_set_mismatch'
   }

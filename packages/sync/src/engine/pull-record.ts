@@ -1,22 +1,22 @@
 import type { RecordEntry } from '@kinpact/api'
 import { findRecordEntryFailure, hashCanonicalJson, isSameJson } from '@kinpact/protocol'
 import type { RecordFlag } from '../contract/record'
-import { getHeadHash, listEntries } from '../rounds/record-state'
+import { appendEntries, getHeadHash, listEntries } from '../rounds/record-state'
 import { listVerifiedMemberKeys } from '../rounds/round-state'
 import type { HeldEntry, StoredRound } from '../storage/stored-round'
 import type { RoundSession } from './round-session'
 
 /**
  * Appends the server's new entries up to the first invalid one. An audit, and any pull while the
- * server's copy is in doubt, also compares the entries that this phone already holds.
+ * server's copy has a discrepancy, also compares the entries that this phone already holds.
  */
 export async function pullRecord(session: RoundSession, isAudit: boolean): Promise<void> {
   const { id, view, record, outcome } = session.getRound()
   if (!outcome) return
 
   const heldCount = record.entries.length
-  const isInDoubt = record.flags.length > 0 || view.recordCount < heldCount
-  const comparesHeldEntries = isInDoubt || (isAudit && heldCount > 0)
+  const hasDiscrepancy = record.flags.length > 0 || view.recordCount < heldCount
+  const comparesHeldEntries = hasDiscrepancy || (isAudit && heldCount > 0)
   if (!comparesHeldEntries && view.recordCount === heldCount) return
 
   const entries = await session.api.listRecordEntries(id, comparesHeldEntries ? 0 : heldCount)
@@ -32,21 +32,6 @@ export async function pullRecord(session: RoundSession, isAudit: boolean): Promi
   await session.updateRound((round) =>
     appendEntries({ ...round, record: { ...round.record, flags } }, acceptedEntries),
   )
-}
-
-/** Returns the changes that add `newEntries` to the record and remove them from the outbox. */
-export function appendEntries(
-  { record, outbox }: StoredRound,
-  newEntries: HeldEntry[],
-): Pick<StoredRound, 'record' | 'outbox'> {
-  const queuedEntries = outbox.entries.filter(
-    ({ signedEntry }) =>
-      !newEntries.some(({ entry }) => entry.signature === signedEntry?.signature),
-  )
-  return {
-    record: { ...record, entries: [...record.entries, ...newEntries] },
-    outbox: { ...outbox, entries: queuedEntries },
-  }
 }
 
 async function compareHeldEntries(

@@ -21,7 +21,7 @@ export async function pullReveals(session: RoundSession): Promise<void> {
   const round = session.getRound()
   if (!round.commitmentSet || round.outcome) return
 
-  const hasNewReveals = !coversDuePartialSums(round, [])
+  const hasNewReveals = !hasExpectedPartialSums(round, [])
   const newReveals = hasNewReveals ? await fetchNewReveals(session, round.commitmentSet) : []
   const reveals = [...round.reveals, ...newReveals]
 
@@ -65,19 +65,20 @@ async function fetchNewDocuments(session: RoundSession): Promise<PartialSumList>
   const authorKeys = partialSums.map(({ memberKey }) => memberKey)
   const validAuthorKeys = listVerifiedMemberKeys(round).filter((key) => authorKeys.includes(key))
   if (validAuthorKeys.length < authorKeys.length) throw new VerificationError('invalid_partial_sum')
-  if (!coversDuePartialSums(round, partialSums)) throw new VerificationError('missing_partial_sum')
+  if (!hasExpectedPartialSums(round, partialSums))
+    throw new VerificationError('missing_partial_sum')
   return { partialSums, grades: list.grades }
 }
 
-/** True if the held partial sums and `newPartialSums` include each one that is due. */
-function coversDuePartialSums(round: StoredRound, newPartialSums: PartialSum[]): boolean {
+/** True if the held partial sums and `newPartialSums` include one of each expected author. */
+function hasExpectedPartialSums(round: StoredRound, newPartialSums: PartialSum[]): boolean {
   const partialSums = [...round.reveals.map(({ partialSum }) => partialSum), ...newPartialSums]
   const authorKeys = new Set(partialSums.map(({ memberKey }) => memberKey))
-  return listDueAuthorKeys(round).every((key) => authorKeys.has(key))
+  return listExpectedAuthorKeys(round).every((key) => authorKeys.has(key))
 }
 
 /** The own partial sum is not worth a request before the end. It arrives with the next one. */
-function listDueAuthorKeys(round: StoredRound): string[] {
+function listExpectedAuthorKeys(round: StoredRound): string[] {
   const memberKeys = listVerifiedMemberKeys(round)
   if (isReportedDecided(round)) return memberKeys
   return memberKeys.filter((key) => key !== round.ownKey && findMember(round, key)?.hasRevealed)

@@ -1,8 +1,8 @@
-import type { RoundView } from '@kinpact/api'
 import { isSameJson } from '@kinpact/protocol'
 import type { RecordFlag } from '../contract/record'
 import { hasCommitted } from '../rounds/round-state'
-import type { StoredRound, StoredView } from '../storage/stored-round'
+import type { StoredRound } from '../storage/stored-round'
+import { toStoredView, type StoredView } from '../storage/stored-view'
 import { catchNoAccess } from './api-errors'
 import type { RoundSession } from './round-session'
 import { VerificationError } from './verification-error'
@@ -20,24 +20,12 @@ export async function pullView(session: RoundSession): Promise<void> {
       throw new VerificationError('round_changed')
     }
     if (!areMembersConsistent(round.view, view)) throw new VerificationError('members_changed')
-    return { view, ...settleCommit({ ...round, view }) }
+    return { view, ...reconcileCommit({ ...round, view }) }
   })
 }
 
-export function toStoredView(view: RoundView): StoredView {
-  const { joinCode, revealWindowEnd, state, stalledReason, nextJoinCode, recordCount } = view
-  const members = view.members.map((member) => ({
-    publicKey: member.publicKey,
-    displayName: member.displayName,
-    hasCommitted: member.committedAt !== undefined,
-    hasGrades: member.hasGrades,
-    hasRevealed: member.revealedAt !== undefined,
-  }))
-  return { joinCode, revealWindowEnd, state, stalledReason, nextJoinCode, recordCount, members }
-}
-
 /** After a refusal or a lost response, only the view decides whether a commit counted. */
-function settleCommit(round: StoredRound): Partial<StoredRound> {
+function reconcileCommit(round: StoredRound): Partial<StoredRound> {
   const { commit, entries } = round.outbox
   if (!commit) return {}
   if (!commit.isRecommit && hasCommitted(round, round.ownKey)) {

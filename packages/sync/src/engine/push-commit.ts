@@ -1,5 +1,6 @@
 import type { Commitment } from '@kinpact/api'
 import { createCommitment, hashCanonicalJson, hashGrades } from '@kinpact/protocol'
+import { listCommittedMemberKeys } from '../rounds/round-state'
 import { catchRefusal } from './api-errors'
 import { findOwnGrades } from './own-grades'
 import type { RoundSession } from './round-session'
@@ -33,9 +34,7 @@ async function prepareCommitment(
   const ownGrades = findOwnGrades(round, secrets)
   if (!secrets.answers || !ownGrades) return undefined
 
-  const recipientKeys = round.view.members
-    .filter((member) => member.hasCommitted)
-    .map((member) => member.publicKey)
+  const recipientKeys = listCommittedMemberKeys(round)
   const shareKeys = await completeShareKeys(session, [...recipientKeys, round.ownKey])
   const inputs = {
     roundId: round.id,

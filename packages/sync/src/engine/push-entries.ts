@@ -2,6 +2,7 @@ import type { RecordEntry } from '@kinpact/api'
 import { createRecordEntry, hashCanonicalJson } from '@kinpact/protocol'
 import type { DiscardedEntry } from '../contract/record'
 import {
+  appendEntries,
   findRoomProviderKey,
   getHeadHash,
   isRecordFlagged,
@@ -11,7 +12,6 @@ import {
 import { isReplaced } from '../rounds/round-state'
 import type { QueuedEntry, StoredRound } from '../storage/stored-round'
 import { catchRefusal } from './api-errors'
-import { appendEntries } from './pull-record'
 import type { RoundSession } from './round-session'
 
 /** Sends the queued record entries in order. Returns true if the view must be fetched again. */

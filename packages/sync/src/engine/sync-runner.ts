@@ -8,7 +8,7 @@ import { requireRound } from '../storage/decision-access'
 import { checkStoredRecord } from './check-stored-record'
 import { pullSuccessor } from './pull-successor'
 import { createRoundSession } from './round-session'
-import { runSession } from './run-session'
+import { runSyncLoop } from './sync-loop'
 import { isRoundActive } from './sync-policy'
 
 /** Older finished rounds get their corrections when they are watched. */
@@ -34,14 +34,14 @@ export function createSyncRunner(services: Services): SyncRunner {
   }
 
   function reportFailure(error: unknown): void {
-    statusStore.updateStatus(describeFailure(error))
+    statusStore.updateStatus(mapErrorToStatus(error))
   }
 
   async function runSync(roundId: string): Promise<void> {
     const isAudit = pendingAuditRoundIds.delete(roundId)
     try {
       const session = await createRoundSession(services, requireRound(store, roundId))
-      await runSession(session, isAudit).finally(serverClock.saveOffset)
+      await runSyncLoop(session, isAudit).finally(serverClock.saveOffset)
       await pullSuccessor(services, session)
       reportSuccess()
     } catch (error) {
@@ -91,7 +91,7 @@ export function createSyncRunner(services: Services): SyncRunner {
 }
 
 /** Rethrows an error that is not an expected failure. */
-function describeFailure(error: unknown): Partial<SyncStatus> {
+function mapErrorToStatus(error: unknown): Partial<SyncStatus> {
   if (error instanceof ApiError) {
     const isOffline = error.code === 'network_failure'
     return { isOffline, failure: isOffline ? undefined : 'server_unavailable' }

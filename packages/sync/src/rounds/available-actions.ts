@@ -9,6 +9,7 @@ import {
   isReplaced,
   isSealed,
   isWritable,
+  listCommittedMemberKeys,
   type RoundContext,
 } from './round-state'
 import { getSigningStatus, hasNoFeasibleOption } from './signing-rule'
@@ -30,9 +31,9 @@ export function canCommit(round: StoredRound, context: RoundContext): boolean {
 }
 
 export function canRecommit(round: StoredRound, context: RoundContext): boolean {
-  const { recipientCount, outbox, view } = round
+  const { recipientCount, outbox } = round
   if (!canCommit(round, context) || recipientCount === undefined || outbox.commit) return false
-  return view.members.filter((member) => member.hasCommitted).length > recipientCount
+  return listCommittedMemberKeys(round).length > recipientCount
 }
 
 export function canRunAgain(round: StoredRound, context: RoundContext): boolean {

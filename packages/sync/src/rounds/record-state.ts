@@ -1,6 +1,6 @@
 import type { AgreementBody, RecordEntry, RecordEntryBody } from '@kinpact/api'
 import { getAgreement, listSignerKeys, MAX_RECORD_ENTRY_COUNT } from '@kinpact/protocol'
-import type { StoredRound } from '../storage/stored-round'
+import type { HeldEntry, StoredRound } from '../storage/stored-round'
 
 export function listEntries({ record }: StoredRound): RecordEntry[] {
   return record.entries.map(({ entry }) => entry)
@@ -33,4 +33,19 @@ export function isRecordFlagged({ record }: StoredRound): boolean {
 
 export function isRecordFull({ record }: StoredRound): boolean {
   return record.entries.length >= MAX_RECORD_ENTRY_COUNT
+}
+
+/** Returns the changes that add `newEntries` to the record and remove them from the outbox. */
+export function appendEntries(
+  { record, outbox }: StoredRound,
+  newEntries: HeldEntry[],
+): Pick<StoredRound, 'record' | 'outbox'> {
+  const queuedEntries = outbox.entries.filter(
+    ({ signedEntry }) =>
+      !newEntries.some(({ entry }) => entry.signature === signedEntry?.signature),
+  )
+  return {
+    record: { ...record, entries: [...record.entries, ...newEntries] },
+    outbox: { ...outbox, entries: queuedEntries },
+  }
 }

@@ -17,7 +17,7 @@ export function canReveal(round: StoredRound, context: RoundContext): boolean {
 /** True from the deadline until the reveal is sent, unless it turns out to need consent. */
 export function isRevealQueued(round: StoredRound, context: RoundContext): boolean {
   if (round.commitmentSet) return canReveal(round, context)
-  return getRoundPhase(round, context).state === 'revealing' && isRevealAwaited(round, context)
+  return getRoundPhase(round, context).state === 'revealing' && isOwnRevealMissing(round, context)
 }
 
 export function listPendingConsentReasons(
@@ -43,13 +43,13 @@ export function listPendingConsentReasons(
 function isRevealPossible(round: StoredRound, context: RoundContext): boolean {
   const memberKeys = listVerifiedMemberKeys(round)
   return (
-    isRevealAwaited(round, context) &&
+    isOwnRevealMissing(round, context) &&
     memberKeys.length >= MIN_COMMITMENT_COUNT &&
     memberKeys.includes(round.ownKey)
   )
 }
 
-function isRevealAwaited(round: StoredRound, context: RoundContext): boolean {
+function isOwnRevealMissing(round: StoredRound, context: RoundContext): boolean {
   const { state, stalledReason } = getRoundPhase(round, context)
   if (state !== 'revealing' && stalledReason !== 'reveal_timeout') return false
   const ownMember = findMember(round, round.ownKey)

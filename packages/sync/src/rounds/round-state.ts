@@ -1,5 +1,6 @@
 import type { RoundState, StalledReason } from '@kinpact/api'
-import type { StoredMember, StoredRound } from '../storage/stored-round'
+import type { StoredRound } from '../storage/stored-round'
+import type { StoredMember } from '../storage/stored-view'
 import { listSignedMemberKeys } from './record-state'
 
 /** What a round's state depends on besides its storage entry. */
@@ -44,6 +45,11 @@ export function findMember(round: StoredRound, publicKey: string): StoredMember 
 
 export function hasCommitted(round: StoredRound, publicKey: string): boolean {
   return findMember(round, publicKey)?.hasCommitted ?? false
+}
+
+/** Returns the members who have committed according to the server's view. */
+export function listCommittedMemberKeys({ view }: StoredRound): string[] {
+  return view.members.filter((member) => member.hasCommitted).map(({ publicKey }) => publicKey)
 }
 
 /** Returns the authors of the verified commitments, ordered by key. Empty until they are verified. */

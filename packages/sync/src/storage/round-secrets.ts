@@ -1,4 +1,4 @@
-import { GRADES } from '@kinpact/decision'
+import { gradeSchema } from '@kinpact/api'
 import {
   decryptLocalSecret,
   deriveStorageKey,
@@ -10,8 +10,6 @@ import {
 import { z } from 'zod'
 import type { StoredRound } from './stored-round'
 import { createVersionedFormat } from './versioned-format'
-
-const gradeSchema = z.enum(GRADES)
 
 const roundSecretsSchema = z.object({
   answerDraft: z

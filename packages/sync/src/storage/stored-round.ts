@@ -1,27 +1,12 @@
 import {
+  gradeSchema,
   partialSumSchema,
   recordEntryBodySchema,
   recordEntrySchema,
   roundDocumentSchema,
-  roundViewSchema,
 } from '@kinpact/api'
-import { GRADES } from '@kinpact/decision'
 import { z } from 'zod'
-
-const gradeSchema = z.enum(GRADES)
-
-const memberSchema = z.object({
-  publicKey: z.string(),
-  displayName: z.string(),
-  hasCommitted: z.boolean(),
-  hasGrades: z.boolean(),
-  hasRevealed: z.boolean(),
-})
-
-/** The server's latest claims. They say what to fetch, and are no proof. */
-const storedViewSchema = roundViewSchema
-  .omit({ round: true, serverTime: true })
-  .extend({ members: z.array(memberSchema) })
+import { storedViewSchema } from './stored-view'
 
 const revealSchema = z.object({
   partialSum: partialSumSchema,
@@ -131,8 +116,6 @@ export const storedRoundSchema = z.object({
 })
 
 export type StoredRound = z.infer<typeof storedRoundSchema>
-export type StoredView = z.infer<typeof storedViewSchema>
-export type StoredMember = z.infer<typeof memberSchema>
 export type QueuedEntry = z.infer<typeof queuedEntrySchema>
 export type Reveal = z.infer<typeof revealSchema>
 export type HeldEntry = z.infer<typeof heldEntrySchema>

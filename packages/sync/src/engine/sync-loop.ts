@@ -10,7 +10,7 @@ import { VerificationError } from './verification-error'
 const MAX_PUSH_COUNT = 2 * MAX_MEMBER_COUNT
 
 /** Alternates pulls and pushes until the outbox is empty or a push has no effect. */
-export async function runSession(session: RoundSession, isAudit: boolean): Promise<void> {
+export async function runSyncLoop(session: RoundSession, isAudit: boolean): Promise<void> {
   try {
     await pullRound(session, isAudit)
     for (let pushCount = 0; pushCount < MAX_PUSH_COUNT; pushCount++) {
