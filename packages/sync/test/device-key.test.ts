@@ -84,11 +84,21 @@ describe('a round whose key is lost', () => {
     expect(await phone.client.getOwnAnswers(roundId)).toBeNull()
   })
 
-  it('asks for nothing, sends nothing and can be deleted', async () => {
+  it('has no next action, and can be deleted', async () => {
+    const { ana, roundId } = await createOpenRound()
+
+    expect(await restartWithoutKey(ana).syncRound(roundId)).toMatchObject({
+      nextAction: undefined,
+      canDelete: true,
+    })
+  })
+
+  it('sends no request', async () => {
     const { ana, roundId } = await createOpenRound()
     const phone = restartWithoutKey(ana)
 
-    expect(await phone.syncRound(roundId)).toMatchObject({ nextAction: undefined, canDelete: true })
+    await phone.syncRound(roundId)
+
     expect(phone.requests).toEqual([])
   })
 

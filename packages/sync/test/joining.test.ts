@@ -5,7 +5,7 @@ import {
   alterResponses,
   dropAllRequests,
   dropResponses,
-  replaceResponses,
+  refuseRequests,
 } from './support/interceptors'
 import { createPhone, restartPhone } from './support/phone'
 import { createClosedRound, createOpenRound, readKeyPair } from './support/rounds'
@@ -136,9 +136,7 @@ describe('joinRound', () => {
     [503, 'unavailable', 'server_unavailable'],
   ])('reports %i %s as %s', async (status, code, expectedCode) => {
     const { ben, joinCode } = await prepareJoin()
-    ben.setInterceptor(
-      replaceResponses('POST members', () => Response.json({ code, message: '' }, { status })),
-    )
+    ben.setInterceptor(refuseRequests('POST members', status, code))
 
     await expect(ben.joinRound(joinCode)).rejects.toHaveProperty('code', expectedCode)
   })

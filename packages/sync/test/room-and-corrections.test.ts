@@ -70,16 +70,26 @@ describe('addCorrection', () => {
     expect((await ben.syncRound(roundId)).record.entries).toHaveLength(2)
   })
 
-  it('keeps its discarded text until that is dismissed', async () => {
+  async function createDiscardedCorrection() {
     const { ana, ben, roundId } = await createAgreedRound()
     ben.setInterceptor(
       runBeforeRequest('POST records', () => ana.addCorrection(roundId, 'From March')),
     )
     const { record } = await ben.addCorrection(roundId, 'From April')
+    return { ben, roundId, record }
+  }
+
+  it('keeps its text when it is discarded', async () => {
+    const { record } = await createDiscardedCorrection()
+
+    expect(record.discardedEntries).toMatchObject([{ body: { text: 'From April' } }])
+  })
+
+  it('drops its discarded text once that is dismissed', async () => {
+    const { ben, roundId } = await createDiscardedCorrection()
 
     await ben.client.dismissDiscardedEntries(roundId)
 
-    expect(record.discardedEntries).toMatchObject([{ body: { text: 'From April' } }])
     expect((await ben.getRound(roundId)).record.discardedEntries).toEqual([])
   })
 })

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 import {
   alterResponses,
   dropAllRequests,
-  replaceResponses,
+  refuseRequests,
   runBeforeRequest,
 } from './support/interceptors'
 import { advanceClockPast } from './support/phone'
@@ -15,9 +15,14 @@ const TIED_ANSWERS = { capacity: { money: 3000_00, days: 10, room: true }, grade
 
 describe('startSigning', () => {
   it('is for the organizer during the reveal window', async () => {
-    const { ana, ben, roundId } = await createDecidedRound()
+    const { ana, roundId } = await createDecidedRound()
 
     expect(await ana.getRound(roundId)).toHaveProperty('nextAction', 'start_signing')
+  })
+
+  it('is refused to another member during the reveal window', async () => {
+    const { ben, roundId } = await createDecidedRound()
+
     await expect(ben.startSigning(roundId)).rejects.toHaveProperty('code', 'action_unavailable')
   })
 
@@ -87,11 +92,7 @@ describe('startSigning', () => {
 
   it('says so when the server refuses the agreement', async () => {
     const { ana, roundId } = await createDecidedRound()
-    ana.setInterceptor(
-      replaceResponses('POST records', () =>
-        Response.json({ code: 'forbidden', message: '' }, { status: 403 }),
-      ),
-    )
+    ana.setInterceptor(refuseRequests('POST records', 403, 'forbidden'))
 
     expect(await ana.startSigning(roundId)).toMatchObject({
       signingStatus: 'can_start',

@@ -50,8 +50,8 @@ describe('a replaced round', () => {
     })
   })
 
-  it('passes the display name to its successor, and no answers', async () => {
-    const { ana, ben, roundId } = await createDecidedRound()
+  it('passes the display name to its successor', async () => {
+    const { ana, ben, roundId } = await createOpenRound()
     await ana.rerunRound(roundId)
     await ben.syncRound(roundId)
 
@@ -61,6 +61,15 @@ describe('a replaced round', () => {
       displayName: 'Ben',
       isSelf: true,
     })
+  })
+
+  it('passes no answers to its successor', async () => {
+    const { ana, ben, roundId } = await createDecidedRound()
+    await ana.rerunRound(roundId)
+    await ben.syncRound(roundId)
+
+    const successorId = await ben.client.joinSuccessor(roundId)
+
     expect(await ben.client.getAnswerDraft(successorId)).toBeNull()
   })
 
