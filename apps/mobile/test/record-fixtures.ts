@@ -1,16 +1,6 @@
 import type { AgreementBody, RecordEntryBody } from '@kinpact/api'
 import type { RoundDetails, RoundRecord } from '@kinpact/sync'
-import { act } from '@testing-library/react-native'
-import {
-  buildDecidedRound,
-  buildMember,
-  buildOutcome,
-  createServicesWithRound,
-  MOVE_IN,
-  OWN_ANSWERS,
-  ROUND_ID,
-} from './fixtures'
-import { flushUpdates, renderApp } from './render-app'
+import { buildDecidedRound, buildMember, buildOutcome, MOVE_IN, ROUND_ID } from './fixtures'
 
 type EntrySpec = [signerName: string, body: RecordEntryBody]
 
@@ -105,37 +95,4 @@ function buildVerifiedEntry(
       signature: '',
     },
   }
-}
-
-/** Renders `/round/<id>/<subpath>` on a client whose record writes are mocks that succeed. */
-export async function renderRecordRoute(
-  subpath: string,
-  round: RoundDetails,
-  { ownAnswers = OWN_ANSWERS } = {},
-) {
-  const services = createServicesWithRound(round, ownAnswers)
-  const { client } = services
-  for (const methodName of [
-    'startSigning',
-    'signRecord',
-    'acceptRoom',
-    'addCorrection',
-    'dismissDiscardedEntries',
-    'auditRecord',
-    'deleteRound',
-  ] as const) {
-    jest.spyOn(client, methodName).mockResolvedValue()
-  }
-  const subscribe = jest.spyOn(client, 'subscribe')
-  await renderApp(`/round/${ROUND_ID}/${subpath}`, services)
-
-  async function updateRound(nextRound: RoundDetails) {
-    jest.mocked(client.getRound).mockResolvedValue(nextRound)
-    await act(async () => {
-      for (const [listener] of subscribe.mock.calls)
-        listener({ type: 'decision_changed', id: ROUND_ID })
-    })
-    await flushUpdates()
-  }
-  return { ...services, updateRound }
 }

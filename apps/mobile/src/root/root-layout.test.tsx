@@ -1,17 +1,10 @@
 import { ClientError } from '@kinpact/sync'
+import { emitAppStateChange } from '@test/emit-events'
 import { buildRound, createServicesWithRound, ROUND_ID } from '@test/fixtures'
-import { flushUpdates, pressButton, renderApp } from '@test/render-app'
+import { pressButton, renderApp } from '@test/render-app'
 import { createTestServices } from '@test/services'
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
-
-async function setAppState(state) {
-  AppState.currentState = state
-  act(() => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state)
-  })
-  await flushUpdates()
-}
 
 function createServicesWithSyncSpies() {
   const services = createTestServices()
@@ -39,7 +32,7 @@ describe('sync triggers', () => {
     const { services, stopSync } = createServicesWithSyncSpies()
     await renderApp('/', services)
 
-    await setAppState('background')
+    await emitAppStateChange('background')
 
     expect(stopSync).toHaveBeenCalledTimes(1)
   })
@@ -48,8 +41,8 @@ describe('sync triggers', () => {
     const { services, startSync } = createServicesWithSyncSpies()
     await renderApp('/', services)
 
-    await setAppState('background')
-    await setAppState('active')
+    await emitAppStateChange('background')
+    await emitAppStateChange('active')
 
     expect(startSync).toHaveBeenCalledTimes(2)
   })

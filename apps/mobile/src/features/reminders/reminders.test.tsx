@@ -1,3 +1,4 @@
+import { emitRoundChange } from '@test/emit-events'
 import { buildRound, createServicesWithRound, ROUND_ID } from '@test/fixtures'
 import { flushUpdates, pressButton, renderApp } from '@test/render-app'
 import { act, screen } from '@testing-library/react-native'
@@ -69,10 +70,7 @@ describe('useReminders', () => {
     await renderApp('/', services)
     createServicesWithRound(buildRound({ answerStatus: 'committed' }), null, services)
 
-    for (const [listener] of subscribe.mock.calls) {
-      act(() => listener({ type: 'decision_changed', id: ROUND_ID }))
-    }
-    await flushUpdates()
+    await emitRoundChange(subscribe)
 
     expect(services.notifications.scheduleNotification).toHaveBeenCalledWith(
       expect.objectContaining({ title: 'Answers have closed' }),

@@ -1,7 +1,8 @@
 import { ClientError } from '@kinpact/sync'
 import { ROUND_ID } from '@test/fixtures'
-import { buildSealedRound, CORRECTION, renderRecordRoute } from '@test/record-fixtures'
+import { buildSealedRound, CORRECTION } from '@test/record-fixtures'
 import { fillField, pressButton, pressElement } from '@test/render-app'
+import { renderRecordRoute } from '@test/render-record-route'
 import { screen } from '@testing-library/react-native'
 
 const TEXT = 'The move is in May.'

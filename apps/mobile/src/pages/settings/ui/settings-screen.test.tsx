@@ -1,7 +1,7 @@
-import { fillField, flushUpdates, pressButton, pressElement, renderApp } from '@test/render-app'
+import { emitAppStateChange } from '@test/emit-events'
+import { fillField, pressButton, pressElement, renderApp } from '@test/render-app'
 import { createTestServices } from '@test/services'
-import { act, screen } from '@testing-library/react-native'
-import { AppState } from 'react-native'
+import { screen } from '@testing-library/react-native'
 import { Uniwind } from 'uniwind'
 import { readSettings, updateSettings } from '@/entities/settings'
 
@@ -12,13 +12,6 @@ async function renderSettings({ permission = 'granted', ...settings } = {}) {
   services.notifications.getPermission.mockResolvedValue(permission)
   await updateSettings(services.storage, settings)
   return renderApp('/settings', services)
-}
-
-async function setAppState(state) {
-  AppState.currentState = state
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener)
-  act(() => listeners.forEach((listener) => listener(state)))
-  await flushUpdates()
 }
 
 describe('Settings', () => {
@@ -110,9 +103,9 @@ describe('Settings', () => {
     it('reads the permission again on resume', async () => {
       const { notifications } = await renderSettings({ permission: 'denied' })
 
-      await setAppState('background')
+      await emitAppStateChange('background')
       notifications.getPermission.mockResolvedValue('granted')
-      await setAppState('active')
+      await emitAppStateChange('active')
 
       expect(screen.queryByText(DENIED_TITLE)).toBeNull()
     })

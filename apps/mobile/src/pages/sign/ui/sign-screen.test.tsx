@@ -5,11 +5,11 @@ import {
   buildSealedRound,
   buildSigningRound,
   CORRECTION,
-  renderRecordRoute,
   ROOM_ACCEPTANCE,
   SIGNATURE,
 } from '@test/record-fixtures'
 import { pressButton } from '@test/render-app'
+import { renderRecordRoute } from '@test/render-record-route'
 import { screen } from '@testing-library/react-native'
 
 const renderSign = (round, options?) => renderRecordRoute('sign', round, options)

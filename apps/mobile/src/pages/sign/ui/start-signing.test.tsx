@@ -1,7 +1,8 @@
 import { ClientError } from '@kinpact/sync'
 import { buildDecidedRound, buildOutcome, HOME_AIDE, MOVE_IN, ROUND_ID } from '@test/fixtures'
-import { buildAgreement, buildSigningRound, renderRecordRoute } from '@test/record-fixtures'
+import { buildAgreement, buildSigningRound } from '@test/record-fixtures'
 import { fillField, flushUpdates, pressButton, pressElement } from '@test/render-app'
+import { renderRecordRoute } from '@test/render-record-route'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 const NOTE = 'We call every Sunday.'

@@ -1,34 +1,15 @@
 import {
   buildDecidedRound,
-  buildMember,
   buildRound,
   createServicesWithDraft,
   createServicesWithRound,
-  MOVE_IN,
   ROUND_ID,
   SNAPSHOT,
 } from '@test/fixtures'
 import { flushUpdates, pressButton, pressElement, renderApp } from '@test/render-app'
+import { AGREEMENT_SUMMARY, MEMBERS, renderHome, SUCCESSOR } from '@test/render-home'
 import { createTestServices } from '@test/services'
-import { act, fireEvent, screen } from '@testing-library/react-native'
-
-const AGREEMENT_SUMMARY = { chosenOptionId: MOVE_IN.id, createdAt: '2027-01-16T09:12:00.000Z' }
-const SUCCESSOR = { joinCode: 'M2XD7KQ4' }
-const MEMBERS = [
-  buildMember('Ben', { hasCommitted: true, hasRevealed: true, hasSigned: true }),
-  buildMember('Ana', { hasCommitted: true }),
-  buildMember('Carla'),
-]
-
-function renderWithRounds(url, rounds) {
-  const services = createServicesWithRound(rounds[0])
-  services.client.listDecisions.mockResolvedValue({ drafts: [], rounds, unreadableIds: [] })
-  return renderApp(url, services)
-}
-
-async function listDrafts({ client }) {
-  return (await client.listDecisions()).drafts
-}
+import { act, screen } from '@testing-library/react-native'
 
 describe('Home: Decisions', () => {
   it('offers both ways to start on a fresh install', async () => {
@@ -91,7 +72,7 @@ describe('Home: Decisions', () => {
   })
 
   it('puts what needs the member first, and what is finished last', async () => {
-    await renderWithRounds('/', [
+    await renderHome('/', [
       buildRound({ id: 'a', state: 'sealed' }),
       buildRound({ id: 'b', state: 'decided' }),
       buildRound({ id: 'c', nextAction: 'answer' }),
@@ -125,14 +106,14 @@ describe('Home: Decisions', () => {
     ['Sealed', 'Signed by all 2', { state: 'sealed', agreementSummary: AGREEMENT_SUMMARY }],
     ['Replaced', 'A new round took its place', { state: 'decided', successor: SUCCESSOR }],
   ])('labels a round "%s" with "%s"', async (expectedStatus, expectedText, overrides) => {
-    await renderWithRounds('/', [buildRound({ members: MEMBERS, ...overrides })])
+    await renderHome('/', [buildRound({ members: MEMBERS, ...overrides })])
 
     expect(screen.getByText(expectedStatus)).toBeOnTheScreen()
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 
   it("counts down on the server's clock", async () => {
-    const { client } = await renderWithRounds('/', [buildRound()])
+    const { client } = await renderHome('/', [buildRound()])
 
     jest.spyOn(client, 'getServerTime').mockReturnValue(Date.parse('2027-01-15T17:15:00.000Z'))
     await act(() => jest.advanceTimersByTimeAsync(1000))
@@ -146,7 +127,7 @@ describe('Home: Decisions', () => {
     ['start_signing', 'See result and sign', `/round/${ROUND_ID}/result`],
     ['sign', 'See result and sign', `/round/${ROUND_ID}/result`],
   ])('leads on from the next action %s', async (nextAction, label, expectedPathname) => {
-    await renderWithRounds('/', [buildDecidedRound({ nextAction })])
+    await renderHome('/', [buildDecidedRound({ nextAction })])
 
     await pressButton(label)
 
@@ -157,13 +138,13 @@ describe('Home: Decisions', () => {
     ['Run again', { nextAction: 'run_again' }],
     ['Join the new round', { nextAction: 'join_successor', successor: SUCCESSOR }],
   ])('offers "%s" on a stalled round', async (label, overrides) => {
-    await renderWithRounds('/', [buildRound({ state: 'stalled', ...overrides })])
+    await renderHome('/', [buildRound({ state: 'stalled', ...overrides })])
 
     expect(screen.getByRole('button', { name: label })).toBeOnTheScreen()
   })
 
   it('opens Round Status from a round', async () => {
-    await renderWithRounds('/', [buildRound({ nextAction: 'answer' })])
+    await renderHome('/', [buildRound({ nextAction: 'answer' })])
 
     await pressElement(screen.getByText(SNAPSHOT.title))
 
@@ -195,107 +176,8 @@ describe('Home: Decisions', () => {
   it('mounts only the cards near the viewport out of 200', async () => {
     const rounds = Array.from({ length: 200 }, (_, index) => buildRound({ id: `round-${index}` }))
 
-    await renderWithRounds('/', rounds)
+    await renderHome('/', rounds)
 
     expect(screen.getAllByTestId('round-card').length).toBeLessThan(20)
-  })
-})
-
-describe('Home: starting a decision', () => {
-  it.each([
-    ['INR', 'INR'],
-    ['XXX', 'USD'],
-    [null, 'USD'],
-  ])('maps the region currency %s to a draft in %s', async (regionCurrency, expectedCurrency) => {
-    const services = await renderApp('/', createTestServices({ regionCurrency }))
-
-    await pressButton('New decision')
-
-    expect(await listDrafts(services)).toMatchObject([{ currency: expectedCurrency }])
-  })
-
-  it('creates one draft for a double tap', async () => {
-    const services = await renderApp('/')
-
-    fireEvent.press(screen.getByTestId('new-decision'))
-    fireEvent.press(screen.getByTestId('new-decision'))
-    await flushUpdates()
-
-    expect(await listDrafts(services)).toHaveLength(1)
-  })
-
-  it('does not list a draft that was left untouched', async () => {
-    await renderApp('/')
-
-    await pressButton('New decision')
-    await pressButton('Back')
-
-    expect(screen.getByText('No decisions yet')).toBeOnTheScreen()
-  })
-
-  it.each([
-    ['menu-new-decision', 'screen-decision-editor'],
-    ['menu-join-with-code', 'screen-join'],
-  ])('leads from %s of the central button to %s', async (actionTestID, expectedTestID) => {
-    await renderApp('/')
-
-    await pressButton('Start or join')
-    await pressElement(screen.getByTestId(actionTestID))
-
-    expect(screen.getByTestId(expectedTestID)).toBeOnTheScreen()
-  })
-
-  it('says so when the draft cannot be stored', async () => {
-    const { storage } = await renderApp('/')
-    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'))
-
-    await pressButton('Start or join')
-    await pressElement(screen.getByTestId('menu-new-decision'))
-
-    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen()
-  })
-})
-
-describe('Home: Records', () => {
-  function renderRecord(overrides = {}) {
-    return renderWithRounds('/records', [
-      buildDecidedRound({ members: MEMBERS, agreementSummary: AGREEMENT_SUMMARY, ...overrides }),
-    ])
-  }
-
-  it('is empty until a signing starts', async () => {
-    await renderWithRounds('/', [buildDecidedRound()])
-
-    await pressElement(screen.getByRole('tab', { name: 'Records' }))
-
-    expect(screen.getByText('No records yet')).toBeOnTheScreen()
-  })
-
-  it('shows the date, the chosen option and the signature count', async () => {
-    await renderRecord()
-
-    expect(screen.getByTestId('record-card')).toHaveTextContent(
-      /January 16, 2027.*Move in with family.*1 of 2 has signed/,
-    )
-  })
-
-  it.each([
-    ['Signing', {}],
-    ['Sealed', { state: 'sealed' }],
-    ['Flagged', { state: 'sealed', isRecordFlagged: true }],
-    ['Replaced', { successor: SUCCESSOR }],
-    ['Not yet sent', { hasQueuedWrites: true }],
-  ])('labels a record "%s"', async (expectedLabel, overrides) => {
-    await renderRecord(overrides)
-
-    expect(screen.getByText(expectedLabel)).toBeOnTheScreen()
-  })
-
-  it('opens the record', async () => {
-    await renderRecord()
-
-    await pressElement(screen.getByTestId('record-card'))
-
-    expect(screen).toHavePathname(`/round/${ROUND_ID}/record`)
   })
 })
