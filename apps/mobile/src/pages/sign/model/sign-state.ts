@@ -5,6 +5,7 @@ import { getRecordStatus, type AgreementTerms, type RecordStatus } from '@/entit
 export type SignState =
   | Exclude<SigningStatus | RecordStatus, 'unavailable' | 'signing'>
   | 'key_lost'
+  | 'verification_failed'
   | 'no_result'
   | 'nothing_fits'
   | 'did_not_answer'
@@ -14,6 +15,7 @@ export function getSignState(round: RoundDetails): SignState {
   if (recordStatus !== 'signing') return recordStatus
   if (round.signingStatus !== 'unavailable') return round.signingStatus
   if (round.isKeyLost) return 'key_lost'
+  if (round.verificationFailure) return 'verification_failed'
   if (!round.outcome) return 'no_result'
   return listSelectableOptionIds(round.outcome.result).length === 0
     ? 'nothing_fits'

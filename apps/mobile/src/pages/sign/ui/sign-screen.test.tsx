@@ -148,6 +148,15 @@ describe('states without a signature to give', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Sign', disabled: false })).toBeNull()
   })
+
+  it('does not tell a member who answered that they did not, after a failed verification', async () => {
+    await renderSign(
+      buildSigningRound([AGREEMENT], { ...READ_ONLY, verificationFailure: 'round_changed' }),
+    )
+
+    expect(screen.getByText('A safety check did not pass')).toBeOnTheScreen()
+    expect(screen.queryByText('You are not asked to sign')).toBeNull()
+  })
 })
 
 describe('the room question', () => {
