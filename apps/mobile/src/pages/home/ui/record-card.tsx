@@ -1,10 +1,10 @@
 import { router } from 'expo-router'
 import { memo, type ReactNode } from 'react'
+import { getRecordStatus } from '@/entities/record'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { PressableCard, SplitRow, Text } from '@/shared/ui'
 import { describeRecord } from '../model/card-descriptions'
 import type { RecordItem } from '../model/record-items'
-import { getRecordStatus } from '../model/round-status'
 import { CardBody } from './card-body'
 import { QueuedPill, StatusPill } from './status-pill'
 

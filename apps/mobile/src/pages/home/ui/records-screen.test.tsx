@@ -30,6 +30,7 @@ describe('Home: Records', () => {
     ['Signing', {}],
     ['Sealed', { state: 'sealed' }],
     ['Flagged', { state: 'sealed', isRecordFlagged: true }],
+    ['Does not match', { signingStatus: 'mismatch' }],
     ['Replaced', { successor: SUCCESSOR }],
     ['Not yet sent', { hasQueuedWrites: true }],
   ])('labels a record "%s"', async (expectedLabel, overrides) => {

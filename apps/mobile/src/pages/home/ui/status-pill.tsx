@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { RecordStatus } from '@/entities/record'
 import { Pill, type PillProps } from '@/shared/ui'
-import type { RecordStatus, RoundStatus } from '../model/round-status'
+import type { RoundStatus } from '../model/round-status'
 
 type Status = RoundStatus | RecordStatus | 'draft'
 
@@ -14,6 +15,7 @@ const PILL_STYLES: Record<Status, Omit<PillProps, 'label'>> = {
   sealed: { tone: 'accent', icon: 'shield-checkmark' },
   stalled: { tone: 'warning' },
   flagged: { tone: 'warning', icon: 'alert-circle' },
+  mismatch: { tone: 'warning', icon: 'alert-circle' },
   replaced: { tone: 'muted' },
 }
 

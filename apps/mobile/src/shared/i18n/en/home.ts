@@ -33,6 +33,7 @@ export const home = {
     signing: 'Signing',
     sealed: 'Sealed',
     flagged: 'Flagged',
+    mismatch: 'Does not match',
     replaced: 'Replaced',
   },
   timeLeft: '{{duration}} left',
