@@ -1,5 +1,6 @@
 import type { RoundSummary } from '@kinpact/sync'
 import { i18n } from '@/shared/i18n'
+import { countMembers } from '@/shared/lib/count-members'
 
 export type RecordStatus = 'flagged' | 'replaced' | 'mismatch' | 'sealed' | 'signing'
 
@@ -14,13 +15,10 @@ export function getRecordStatusTitle(round: RoundSummary): string {
   return i18n.t(`record:status.${getRecordStatus(round)}`, countSignatures(round))
 }
 
-/** Only committed members sign. */
 export function countSignatures({ members }: RoundSummary): {
   signedCount: number
   signerCount: number
 } {
-  return {
-    signedCount: members.filter((member) => member.hasSigned).length,
-    signerCount: members.filter((member) => member.hasCommitted).length,
-  }
+  const { completedCount, totalCount } = countMembers(members, 'hasSigned')
+  return { signedCount: completedCount, signerCount: totalCount }
 }

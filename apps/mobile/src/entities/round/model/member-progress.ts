@@ -1,23 +1,19 @@
 import type { RoundSummary } from '@kinpact/sync'
 import { i18n } from '@/shared/i18n'
+import { countMembers, type MemberCounts, type MemberFlag } from '@/shared/lib/count-members'
 
-export type MemberFlag = 'hasCommitted' | 'hasRevealed' | 'hasSigned'
+export type { MemberFlag }
 
-interface MemberProgress {
-  completedCount: number
-  totalCount: number
+interface MemberProgress extends MemberCounts {
   /** Such as "2 of 4 have answered". */
   summary: string
 }
 
-/** Every member may commit, and only the committed ones reveal and sign. */
 export function calculateMemberProgress(
   { members }: RoundSummary,
   flag: MemberFlag,
 ): MemberProgress {
-  const participants = members.filter((member) => flag === 'hasCommitted' || member.hasCommitted)
-  const completedCount = participants.filter((member) => member[flag]).length
-  const totalCount = participants.length
+  const { completedCount, totalCount } = countMembers(members, flag)
   const summary = i18n.t(`round:progress.${flag}`, { count: completedCount, total: totalCount })
   return { completedCount, totalCount, summary }
 }
