@@ -22,7 +22,9 @@ const DEFAULT_SETTINGS: Settings = {
 }
 
 export async function readSettings(storage: KeyValueStorage): Promise<Settings> {
-  const json = await storage.getItem(STORAGE_KEY)
+  const json = await storage.getItem(STORAGE_KEY).catch((cause: unknown) => {
+    throw new ClientError('storage_failed', `Reading ${STORAGE_KEY} failed`, { cause })
+  })
   if (json === null) return DEFAULT_SETTINGS
   try {
     return settingsSchema.parse(JSON.parse(json))
@@ -36,8 +38,8 @@ export async function updateSettings(
   storage: KeyValueStorage,
   changes: Partial<Settings>,
 ): Promise<Settings> {
+  const settings = { ...(await readSettings(storage)), ...changes }
   try {
-    const settings = { ...(await readSettings(storage)), ...changes }
     await storage.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, ...settings }))
     return settings
   } catch (cause) {

@@ -15,6 +15,40 @@ async function renderSettings({ permission = 'granted', ...settings } = {}) {
 }
 
 describe('Settings', () => {
+  describe('a failed read', () => {
+    async function renderWithFailedRead() {
+      const services = createTestServices()
+      await updateSettings(services.storage, { displayName: 'Ana' })
+      const readSpy = jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('EIO'))
+      await renderApp('/settings', services)
+      return readSpy
+    }
+
+    it('is shown as a storage failure', async () => {
+      await renderWithFailedRead()
+
+      expect(screen.getByText(/storage did not respond/)).toBeOnTheScreen()
+    })
+
+    it('shows a loading state while it is retried', async () => {
+      const readSpy = await renderWithFailedRead()
+
+      readSpy.mockReturnValue(new Promise(() => {}))
+      await pressButton('Try again')
+
+      expect(screen.getByTestId('loading-state')).toBeOnTheScreen()
+    })
+
+    it('shows the stored settings after a successful retry', async () => {
+      const readSpy = await renderWithFailedRead()
+
+      readSpy.mockRestore()
+      await pressButton('Try again')
+
+      expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ana')
+    })
+  })
+
   describe('display name', () => {
     it('saves the trimmed name', async () => {
       const { storage } = await renderSettings()
