@@ -15,6 +15,7 @@ const ITEM_SCREEN_PATHS = {
   'screen-result': '/round/unknown/result',
   'screen-sign': '/round/unknown/sign',
   'screen-record': '/round/unknown/record',
+  'screen-correction': '/round/unknown/correction',
 }
 
 for (const [testID, path] of Object.entries({ ...LIST_SCREEN_PATHS, ...ITEM_SCREEN_PATHS })) {

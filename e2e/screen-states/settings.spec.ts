@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { STORAGE_PREFIX } from '../../dev/preview/src/storage-prefixes'
 import { captureState } from '../support/capture-state'
 import { pressButton } from '../support/device'
 
@@ -24,5 +25,20 @@ captureState(SCREEN, 'name-too-long', async ({ openDevice }) => {
   await page.getByLabel('Your name').fill('Maria de los Angeles Fernandez de la Torre')
   await pressButton(page, 'Save name')
   await expect(page.getByText('Use at most 40 characters.')).toBeVisible()
+  return page
+})
+
+// `storageFault` affects only the sync client, because the splash screen waits for the settings.
+captureState(SCREEN, 'failure', async ({ openDevice }) => {
+  const page = await openDevice({ path })
+  await page.addInitScript((failingKey) => {
+    const { getItem } = Storage.prototype
+    Storage.prototype.getItem = function (key) {
+      if (key === failingKey) throw new Error(`getItem("${key}") is set to fail`)
+      return getItem.call(this, key)
+    }
+  }, `${STORAGE_PREFIX}kinpact:settings`)
+  await page.reload()
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible()
   return page
 })

@@ -1,7 +1,7 @@
 import { ClientError } from '@kinpact/sync'
-import { ROUND_ID } from '@test/fixtures'
+import { createServicesWithRound, ROUND_ID } from '@test/fixtures'
 import { buildSealedRound, CORRECTION } from '@test/record-fixtures'
-import { fillField, pressButton, pressElement } from '@test/render-app'
+import { fillField, pressButton, pressElement, renderApp } from '@test/render-app'
 import { renderRecordRoute } from '@test/render-record-route'
 import { screen } from '@testing-library/react-native'
 
@@ -120,5 +120,34 @@ describe('Correction', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Add to the record' })).toBeDisabled()
+  })
+})
+
+describe('Correction: reading the round', () => {
+  const CORRECTION_URL = `/round/${ROUND_ID}/correction`
+
+  it('shows a loading state until the storage responds', async () => {
+    const services = createServicesWithRound(buildSealedRound())
+    services.client.getRound.mockReturnValue(new Promise(() => {}))
+
+    await renderApp(CORRECTION_URL, services)
+
+    expect(screen.getByTestId('loading-state')).toBeOnTheScreen()
+  })
+
+  it('shows the form once a failed read is retried', async () => {
+    const services = createServicesWithRound(buildSealedRound())
+    services.client.getRound.mockRejectedValueOnce(new ClientError('storage_failed', 'EIO'))
+    await renderApp(CORRECTION_URL, services)
+
+    await pressButton('Try again')
+
+    expect(screen.getByLabelText('Your correction')).toBeOnTheScreen()
+  })
+
+  it('says so when the round is not on this phone', async () => {
+    await renderApp(CORRECTION_URL)
+
+    expect(screen.getByText('Not on this phone')).toBeOnTheScreen()
   })
 })
