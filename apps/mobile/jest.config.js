@@ -24,4 +24,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // With an empty cache, the first test also waits for Babel to transform the whole app.
   testTimeout: 300_000,
+  // Each screen test file leaves about 100 MB of garbage. A worker with a heap of several GB needs
+  // longer to exit than the 500 ms after which Jest kills it and reports a leak.
+  workerIdleMemoryLimit: '768MB',
 }
