@@ -43,10 +43,13 @@ export function CorrectionForm({ round, params }: CorrectionFormProps): ReactNod
     resolver: zodResolver(createCorrectionSchema()),
     defaultValues: getDefaultValues(record, params),
   })
+  // Separate from addCorrection, since a retry after its failure would add the correction twice.
+  const dismissEntries = useMutation({ mutationFn: () => client.dismissDiscardedEntries(round.id) })
   const addCorrection = useMutation({
-    mutationFn: async (values: CorrectionValues) => {
-      await client.addCorrection(round.id, { ...values, readSeq: record.entries.length })
-      if (restoresOnlyDiscardedEntry) await client.dismissDiscardedEntries(round.id)
+    mutationFn: (values: CorrectionValues) =>
+      client.addCorrection(round.id, { ...values, readSeq: record.entries.length }),
+    onSuccess: () => {
+      if (restoresOnlyDiscardedEntry) dismissEntries.mutate()
     },
   })
 

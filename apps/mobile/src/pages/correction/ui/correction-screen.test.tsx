@@ -14,10 +14,9 @@ async function submitCorrection(text) {
 }
 
 describe('Correction', () => {
-  it('corrects the agreement by default, and returns to the record', async () => {
-    const { client } = await renderRecordRoute('record', buildSealedRound())
+  it('corrects the agreement by default', async () => {
+    const { client } = await renderCorrection()
 
-    await pressButton('Add correction')
     await submitCorrection(TEXT)
 
     expect(client.addCorrection).toHaveBeenCalledWith(ROUND_ID, {
@@ -25,6 +24,14 @@ describe('Correction', () => {
       text: TEXT,
       readSeq: 4,
     })
+  })
+
+  it('returns to the record after a correction', async () => {
+    await renderRecordRoute('record', buildSealedRound())
+
+    await pressButton('Add correction')
+    await submitCorrection(TEXT)
+
     expect(screen).toHavePathname(`/round/${ROUND_ID}/record`)
   })
 
@@ -84,26 +91,6 @@ describe('Correction', () => {
     expect(screen.getByText(CORRECTION.text)).toBeOnTheScreen()
   })
 
-  it('sends a discarded correction again without retyping', async () => {
-    const discardedEntries = [
-      { body: { ...CORRECTION, correctsSeq: 2 }, cause: 'unread_correction' },
-    ]
-    const { client } = await renderRecordRoute(
-      'record',
-      buildSealedRound([], { record: { discardedEntries } }),
-    )
-
-    await pressButton('Add it as a correction')
-    await pressButton('Add to the record')
-
-    expect(client.addCorrection).toHaveBeenCalledWith(ROUND_ID, {
-      correctsSeq: 2,
-      text: CORRECTION.text,
-      readSeq: 4,
-    })
-    expect(client.dismissDiscardedEntries).toHaveBeenCalledWith(ROUND_ID)
-  })
-
   it.each([
     [
       'the member may not correct',
@@ -120,6 +107,47 @@ describe('Correction', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Add to the record' })).toBeDisabled()
+  })
+})
+
+describe('Correction: a discarded entry', () => {
+  async function restoreDiscardedCorrection() {
+    const discardedEntries = [
+      { body: { ...CORRECTION, correctsSeq: 2 }, cause: 'unread_correction' },
+    ]
+    const round = buildSealedRound([], { record: { discardedEntries } })
+    const { client } = await renderRecordRoute('record', round)
+    await pressButton('Add it as a correction')
+    return client
+  }
+
+  it('is sent again without retyping', async () => {
+    const client = await restoreDiscardedCorrection()
+
+    await pressButton('Add to the record')
+
+    expect(client.addCorrection).toHaveBeenCalledWith(ROUND_ID, {
+      correctsSeq: 2,
+      text: CORRECTION.text,
+      readSeq: 4,
+    })
+  })
+
+  it('is dismissed once it is sent again', async () => {
+    const client = await restoreDiscardedCorrection()
+
+    await pressButton('Add to the record')
+
+    expect(client.dismissDiscardedEntries).toHaveBeenCalledWith(ROUND_ID)
+  })
+
+  it('does not ask for a second submit when only its dismissal fails', async () => {
+    const client = await restoreDiscardedCorrection()
+    client.dismissDiscardedEntries.mockRejectedValue(new ClientError('storage_failed', 'EIO'))
+
+    await pressButton('Add to the record')
+
+    expect(screen).toHavePathname(`/round/${ROUND_ID}/record`)
   })
 })
 
