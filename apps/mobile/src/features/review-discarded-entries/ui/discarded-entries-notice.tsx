@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { findTypedText, KeptText } from '@/entities/record'
+import { findTypedText, UnsentText } from '@/entities/record'
 import { useClient } from '@/shared/services'
 import { ActionError, Button, Notice } from '@/shared/ui'
 
@@ -23,7 +23,7 @@ export function DiscardedEntriesNotice({ round }: { round: RoundDetails }): Reac
         description={t(`discarded.cause.${cause}`, { maximum: MAX_RECORD_ENTRY_COUNT })}
         testID="discarded-entry"
       >
-        {text !== undefined && <KeptText text={text} />}
+        {text !== undefined && <UnsentText text={text} />}
         {text !== undefined && round.canAddCorrection && cause !== 'record_full' && (
           <Button
             label={t('discarded.reuse')}

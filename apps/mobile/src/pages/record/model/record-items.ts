@@ -3,7 +3,7 @@ import type { RecordFlag, RoundRecord, VerifiedRecordEntry } from '@kinpact/sync
 import { i18n } from '@/shared/i18n'
 
 export type RecordItem = { key: string } & (
-  | { type: 'held'; verifiedEntry: VerifiedRecordEntry; flag: RecordFlag | undefined }
+  | { type: 'stored'; verifiedEntry: VerifiedRecordEntry; flag: RecordFlag | undefined }
   /** An entry of the server's copy that this phone did not store. */
   | { type: 'rejected'; flag: RecordFlag }
   | { type: 'queued'; body: RecordEntryBody }
@@ -11,9 +11,9 @@ export type RecordItem = { key: string } & (
 
 export function listRecordItems({ entries, flags, queuedBodies }: RoundRecord): RecordItem[] {
   const flagBySeq = new Map(flags.map((flag) => [flag.seq, flag]))
-  const heldItems = entries.map((verifiedEntry, index): RecordItem => ({
-    key: `held-${index}`,
-    type: 'held',
+  const storedItems = entries.map((verifiedEntry, index): RecordItem => ({
+    key: `stored-${index}`,
+    type: 'stored',
     verifiedEntry,
     flag: flagBySeq.get(index + 1),
   }))
@@ -25,11 +25,11 @@ export function listRecordItems({ entries, flags, queuedBodies }: RoundRecord): 
     type: 'queued',
     body,
   }))
-  return [...heldItems, ...rejectedItems, ...queuedItems]
+  return [...storedItems, ...rejectedItems, ...queuedItems]
 }
 
 export function describeFlag({ seq, cause }: RecordFlag, record: RoundRecord): string {
-  // A held entry had a valid chain when it was stored, so a broken one means local damage.
+  // An entry had a valid chain when it was stored, so a broken one means local damage.
   const isDamagedLocally = cause === 'broken_chain' && seq <= record.entries.length
   return i18n.t(`record:flag.${isDamagedLocally ? 'damaged_on_phone' : cause}`)
 }

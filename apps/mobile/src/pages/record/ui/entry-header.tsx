@@ -1,9 +1,7 @@
-import type { RecordFlag, RoundRecord } from '@kinpact/sync'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useIsStackedLayout } from '@/shared/lib/use-is-stacked-layout'
 import { Icon, Pill, SplitRow, Text, type IconName } from '@/shared/ui'
-import { describeFlag } from '../model/record-items'
 
 const STATUS_ICONS = {
   verified: { name: 'checkmark-circle', tone: 'success' },
@@ -63,16 +61,6 @@ export function EntryHeader({
       {statusIcon}
       <View className="flex-1">{labels}</View>
       {disclosureIcon}
-    </View>
-  )
-}
-
-export function FlagCause({ flag, record }: { flag: RecordFlag; record: RoundRecord }): ReactNode {
-  return (
-    <View testID="record-flag" className="mb-3 rounded-control bg-warning-surface p-3">
-      <Text variant="label" tone="warning">
-        {describeFlag(flag, record)}
-      </Text>
     </View>
   )
 }

@@ -6,8 +6,9 @@ import { findTypedText } from '@/entities/record'
 import { cn } from '@/shared/lib/cn'
 import { Divider, Text } from '@/shared/ui'
 import type { RecordItem } from '../model/record-items'
-import { EntryHeader, FlagCause } from './entry-header'
-import { HeldEntry } from './held-entry'
+import { EntryHeader } from './entry-header'
+import { FlagCause } from './flag-cause'
+import { StoredEntry } from './stored-entry'
 
 interface ItemProps {
   round: RoundDetails
@@ -37,8 +38,8 @@ export function RecordItemRow({
 function ItemContent({ round, item }: ItemProps): ReactNode {
   const { t } = useTranslation(['record', 'common'])
   switch (item.type) {
-    case 'held':
-      return <HeldEntry round={round} verifiedEntry={item.verifiedEntry} flag={item.flag} />
+    case 'stored':
+      return <StoredEntry round={round} verifiedEntry={item.verifiedEntry} flag={item.flag} />
     case 'rejected':
       return (
         <>

@@ -16,6 +16,7 @@ export function SignNotice({ round, state }: { round: RoundDetails; state: SignS
   switch (state) {
     case 'can_start':
     case 'can_sign':
+    case 'verification_failed':
       return null
     case 'waiting_to_start':
       return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { KeptText } from '@/entities/record'
+import { UnsentText } from '@/entities/record'
 import { Button, Notice } from '@/shared/ui'
 import type { StartForm } from '../model/start-form'
 
@@ -17,7 +17,7 @@ export function UnsentNoteNotice({ startForm }: { startForm: StartForm }): React
       title={t('start.unsentNoteTitle')}
       description={t('start.unsentNoteDescription')}
     >
-      <KeptText text={note} />
+      <UnsentText text={note} />
       <Button
         label={t('record:discarded.dismiss')}
         variant="secondary"

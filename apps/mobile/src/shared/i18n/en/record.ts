@@ -84,7 +84,7 @@ export const record = {
       record_full: 'The record is full. It holds up to {{maximum}} entries.',
       refused: 'Kinpact could not accept it at that moment. Check the record and try again.',
     },
-    keptText: 'What you wrote',
+    unsentText: 'What you wrote',
     copy: 'Copy text',
     copied: 'Copied',
     reuse: 'Add it as a correction',

@@ -6,15 +6,16 @@ import { Pressable } from 'react-native'
 import { getEntryTitle, isCorrected } from '@/entities/record'
 import { useFormatDate } from '@/shared/lib/format-date'
 import { EntryDetails } from './entry-details'
-import { EntryHeader, FlagCause } from './entry-header'
+import { EntryHeader } from './entry-header'
+import { FlagCause } from './flag-cause'
 
-interface HeldEntryProps {
+interface StoredEntryProps {
   round: RoundDetails
   verifiedEntry: VerifiedRecordEntry
   flag: RecordFlag | undefined
 }
 
-export function HeldEntry({ round, verifiedEntry, flag }: HeldEntryProps): ReactNode {
+export function StoredEntry({ round, verifiedEntry, flag }: StoredEntryProps): ReactNode {
   const { t } = useTranslation('record')
   const formatDate = useFormatDate()
   const { seq, body, createdAt } = verifiedEntry.entry

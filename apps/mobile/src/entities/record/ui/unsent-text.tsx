@@ -6,7 +6,7 @@ import { useServices } from '@/shared/services'
 import { ActionError, Button, Text } from '@/shared/ui'
 
 /** Shows typed text that did not reach the record, and copies it on request. */
-export function KeptText({ text }: { text: string }): ReactNode {
+export function UnsentText({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('record')
   const { clipboard } = useServices()
   const copyText = useMutation({ mutationFn: () => clipboard.writeText(text) })
@@ -14,7 +14,7 @@ export function KeptText({ text }: { text: string }): ReactNode {
   return (
     <View className="gap-0.5 rounded-control bg-card px-3 pt-3">
       <Text variant="caption" tone="muted">
-        {t('discarded.keptText')}
+        {t('discarded.unsentText')}
       </Text>
       <Text>{text}</Text>
       <ActionError error={copyText.error} />
