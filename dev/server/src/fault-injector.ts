@@ -4,6 +4,8 @@ import { mapError } from '../../../server/src/http/error-map'
 import type { HttpHandlers } from '../../../server/src/http/http-server'
 import { refuseUpgrade } from '../../../server/src/live/upgrade-request'
 
+type RequestHandlers = Required<Pick<HttpHandlers, 'handleRequest' | 'handleUpgrade'>>
+
 export interface Faults {
   /** Holds each request for this long before it is handled. */
   delayMs?: number
@@ -13,14 +15,14 @@ export interface Faults {
   dropConnections?: boolean
 }
 
-interface FaultInjector extends Required<HttpHandlers> {
+interface FaultInjector extends RequestHandlers {
   /** Replaces all faults: an absent one is switched off. */
   setFaults(faults: Faults): void
 }
 
 const REJECTION = mapError(new ApiError('unavailable', 'The rejectRequests fault is set.'))
 
-export function createFaultInjector(api: Required<HttpHandlers>): FaultInjector {
+export function createFaultInjector(api: RequestHandlers): FaultInjector {
   const upgradedSockets = new Set<Duplex>()
   let faults: Faults = {}
 

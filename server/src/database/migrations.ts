@@ -6,7 +6,7 @@ import type pg from 'pg'
 import { StartupError } from '../startup-error.js'
 import { runWithConnection } from './connection.js'
 
-const MIGRATION_CONFIG = {
+export const MIGRATION_CONFIG = {
   migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)),
 }
 const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations'

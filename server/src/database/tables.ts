@@ -28,6 +28,7 @@ export const rounds = pgTable(
     id: uuid('id').primaryKey(),
     joinCode: text('join_code').notNull().unique(),
     document: json('document').$type<RoundDocument>().notNull(),
+    documentHash: text('document_hash'),
     members: json('members').$type<Member[]>().notNull(),
     recordCount: integer('record_count').notNull(),
     nextJoinCode: text('next_join_code'),

@@ -14,7 +14,7 @@ export function acceptCommitment(
   const { document, author, round, now } = submission
 
   assertOpen(round, now)
-  if (document.roundHash !== hashCanonicalJson(round.document)) {
+  if (document.roundHash !== (round.documentHash ?? hashCanonicalJson(round.document))) {
     throw new ApiError('conflict', 'roundHash is not the hash of the round document.')
   }
   if (previous && document.gradesHash !== previous.gradesHash) {

@@ -8,6 +8,8 @@ export interface Member extends MemberView {
 /** Everything that a round's state and view depend on. The members' documents are stored apart. */
 export interface Round {
   document: RoundDocument
+  /** The hash of `document`'s canonical JSON. Null in a round that version 1.0 stored. */
+  documentHash: string | null
   joinCode: string
   /** In the order in which they joined. The organizer is first. */
   members: Member[]

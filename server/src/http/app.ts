@@ -1,6 +1,5 @@
 import cors from 'cors'
-import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express'
-import helmet from 'helmet'
+import express, { type ErrorRequestHandler, type Express } from 'express'
 import type { HttpConfig } from '../config.js'
 import type { ServiceContext } from '../service/service-context.js'
 import { requireSignature } from './authentication.js'
@@ -10,6 +9,7 @@ import { parseJsonBody, readRawBody } from './request-body.js'
 import { logRequests, type Observability } from './request-log.js'
 import { validateRequest } from './request-validation.js'
 import { createRoundRoutes } from './round-routes.js'
+import { disableCaching, setSecurityHeaders } from './security-headers.js'
 
 const PREFLIGHT_MAX_AGE_SECONDS = 600
 
@@ -18,11 +18,6 @@ interface AppDependencies {
   context: ServiceContext
   rateLimits: RateLimits
   observability: Observability
-}
-
-const disableCaching: RequestHandler = (_request, response, next) => {
-  response.setHeader('Cache-Control', 'no-store')
-  next()
 }
 
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
@@ -42,7 +37,7 @@ export function createApp({
   app.disable('x-powered-by')
   app.set('trust proxy', config.trustedProxyCount)
 
-  app.use(logRequests(observability), helmet(), disableCaching)
+  app.use(logRequests(observability), setSecurityHeaders, disableCaching)
   if (config.corsOrigins.length > 0) {
     app.use(
       cors({

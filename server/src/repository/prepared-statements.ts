@@ -24,6 +24,7 @@ export interface Statements {
 
 const ROUND_FIELDS = {
   document: rounds.document,
+  documentHash: rounds.documentHash,
   joinCode: rounds.joinCode,
   members: rounds.members,
   recordCount: rounds.recordCount,
@@ -110,6 +111,7 @@ export function prepareStatements(client: pg.Pool | pg.PoolClient): Statements {
         id: sql.placeholder('roundId'),
         joinCode: sql.placeholder('joinCode'),
         document: sql.placeholder('document'),
+        documentHash: sql.placeholder('documentHash'),
         ...MUTABLE_ROUND_VALUES,
       })
       .onConflictDoNothing()

@@ -1,5 +1,6 @@
 import { ApiError } from '../domain/api-error.js'
 import { findAuthorshipError } from '../domain/authorship.js'
+import { hashCanonicalJson } from '../domain/crypto.js'
 import type { CreateRoundRequest, RoundView } from '../domain/documents.js'
 import { validateNewMember, validateRoundDocument } from '../domain/input-rules.js'
 import { generateJoinCode } from '../domain/join-code.js'
@@ -77,6 +78,7 @@ async function storeRound(
 function createRound({ round, displayName }: CreateRoundRequest): Round {
   return {
     document: round,
+    documentHash: hashCanonicalJson(round),
     joinCode: generateJoinCode(),
     members: [createMember(round.organizerKey, displayName)],
     recordCount: 0,

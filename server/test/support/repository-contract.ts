@@ -19,6 +19,7 @@ function buildRound(overrides: Partial<Round> = {}): Round {
     members: [createMember(author.publicKey, author.displayName)],
     recordCount: 0,
     nextJoinCode: null,
+    documentHash: 'a'.repeat(64),
     storedState: 'open',
     ...overrides,
   }
