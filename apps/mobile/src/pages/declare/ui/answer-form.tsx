@@ -29,6 +29,7 @@ export function AnswerForm({ round, initialDraft }: AnswerFormProps): ReactNode 
   const isMotionReduced = useReducedMotion()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const [answersToConfirm, setAnswersToConfirm] = useState<Answers | null>(null)
+  const [isCommitted, setIsCommitted] = useState(false)
 
   const { options, currency } = round.snapshot
   const { control, handleSubmit, subscribe } = useForm({
@@ -55,7 +56,7 @@ export function AnswerForm({ round, initialDraft }: AnswerFormProps): ReactNode 
       scrollRef={scrollRef}
       footer={
         <>
-          <DraftAutosave roundId={round.id} subscribe={subscribe} />
+          <DraftAutosave roundId={round.id} subscribe={subscribe} isCommitted={isCommitted} />
           <Button label={t('commit')} onPress={handleSubmit(handleValidAnswers)} testID="commit" />
         </>
       }
@@ -80,11 +81,12 @@ export function AnswerForm({ round, initialDraft }: AnswerFormProps): ReactNode 
         icon="bar-chart-outline"
         onPress={() => router.navigate(`/round/${round.id}/costs`)}
       />
-      {answersToConfirm && (
+      {answersToConfirm && !isCommitted && (
         <CommitSheet
           round={round}
           answers={answersToConfirm}
-          onClose={() => setAnswersToConfirm(null)}
+          onCommitted={() => setIsCommitted(true)}
+          onCancel={() => setAnswersToConfirm(null)}
         />
       )}
     </Screen>

@@ -10,18 +10,24 @@ import { AnswerSummary } from './answer-summary'
 interface CommitSheetProps {
   round: RoundSummary
   answers: Answers
-  onClose(): void
+  onCommitted(): void
+  onCancel(): void
 }
 
 /** Open for as long as it is mounted. */
-export function CommitSheet({ round, answers, onClose }: CommitSheetProps): ReactNode {
+export function CommitSheet({
+  round,
+  answers,
+  onCommitted,
+  onCancel,
+}: CommitSheetProps): ReactNode {
   const { t } = useTranslation('declare')
   const { client, haptics } = useServices()
   const commitAnswers = useMutation({
     mutationFn: () => client.commitAnswers(round.id, answers),
     onSuccess: () => {
       haptics.playSuccess()
-      onClose()
+      onCommitted()
       router.dismissTo(`/round/${round.id}`)
     },
   })
@@ -36,7 +42,7 @@ export function CommitSheet({ round, answers, onClose }: CommitSheetProps): Reac
       isBusy={commitAnswers.isPending}
       error={commitAnswers.error}
       onConfirm={commitAnswers.mutate}
-      onCancel={onClose}
+      onCancel={onCancel}
     >
       <AnswerSummary answers={answers} snapshot={round.snapshot} />
     </ConfirmSheet>

@@ -101,6 +101,16 @@ describe('Declare & Grade: the form', () => {
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen()
   })
 
+  it('asks before leaving with answers that could not be saved', async () => {
+    const { client } = await renderDeclare()
+    client.saveAnswerDraft.mockRejectedValue(new ClientError('storage_failed', 'SQLITE_FULL'))
+    await fillField('Money a month', '900')
+
+    await pressButton('Back')
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
+  })
+
   it.each([
     ['How this stays private', '/privacy'],
     ['See the full costs', `${ROUND_URL}/costs`],
@@ -155,6 +165,15 @@ describe('Declare & Grade: committing', () => {
     await commitAnswers()
 
     expect(haptics.playSuccess).toHaveBeenCalledTimes(1)
+  })
+
+  it('leaves without a question if only the draft could not be saved', async () => {
+    const { client } = await renderDeclare()
+    client.saveAnswerDraft.mockRejectedValue(new ClientError('storage_failed', 'SQLITE_FULL'))
+
+    await commitAnswers()
+
+    expect(screen).toHavePathname(ROUND_URL)
   })
 
   it('continues to Round Status', async () => {

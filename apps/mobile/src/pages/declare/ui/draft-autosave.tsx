@@ -4,15 +4,16 @@ import { useEffect, type ReactNode } from 'react'
 import type { UseFormSubscribe } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useClient } from '@/shared/services'
-import { ErrorText } from '@/shared/ui'
+import { ErrorText, UnsavedChangesGuard } from '@/shared/ui'
 
 interface DraftAutosaveProps {
   roundId: string
   subscribe: UseFormSubscribe<AnswerDraft>
+  isCommitted: boolean
 }
 
-/** Saves the form on each change. Renders nothing unless the latest save failed. */
-export function DraftAutosave({ roundId, subscribe }: DraftAutosaveProps): ReactNode {
+/** Saves the form on each change. While the latest save has failed, says so and guards the exit. */
+export function DraftAutosave({ roundId, subscribe, isCommitted }: DraftAutosaveProps): ReactNode {
   const { t } = useTranslation('declare')
   const client = useClient()
   const { mutate: saveDraft, isError } = useMutation({
@@ -26,5 +27,10 @@ export function DraftAutosave({ roundId, subscribe }: DraftAutosaveProps): React
     [subscribe, saveDraft],
   )
 
-  return isError && <ErrorText message={t('draftNotSaved')} />
+  return (
+    <>
+      {isError && <ErrorText message={t('draftNotSaved')} />}
+      <UnsavedChangesGuard hasUnsavedChanges={isError && !isCommitted} />
+    </>
+  )
 }
