@@ -48,6 +48,15 @@ captureState(SCREEN, 'sign', async (fixtures) => {
   return expectText(await openSign(fixtures, family), '2 of 4 signed')
 })
 
+captureState(SCREEN, 'many-corrections', async (fixtures) => {
+  const family = await createSigningFamily(fixtures.server)
+  for (let index = 1; index <= 12; index++) {
+    await family.organizer.addCorrection(family.round.id, `Visit ${index} moves to Sunday.`)
+  }
+  await family.members[1]!.syncRound(family.round.id)
+  return expectText(await openSign(fixtures, family, 1), 'Show earlier corrections (2)')
+})
+
 captureState(
   SCREEN,
   'new-correction',

@@ -7,8 +7,7 @@ export interface Correction {
   authorKey: string
   authorName: string
   createdAt: string
-  /** Names the corrected entry. */
-  targetLabel: string
+  correctsSeq: number
   text: string
 }
 
@@ -21,7 +20,7 @@ export function listCorrections(round: RoundDetails, afterSeq = 0): Correction[]
       authorKey: signerKey,
       authorName: signerName,
       createdAt,
-      targetLabel: describeCorrectionTarget(round, body.correctsSeq),
+      correctsSeq: body.correctsSeq,
       text: body.text,
     }
   })

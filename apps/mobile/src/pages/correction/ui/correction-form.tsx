@@ -98,7 +98,11 @@ export function CorrectionForm({ round, params }: CorrectionFormProps): ReactNod
         label={t('correction.text')}
         hint={t('correction.textHint')}
       />
-      <CorrectionsCard heading={t('correction.newCorrections')} corrections={newCorrections} />
+      <CorrectionsCard
+        heading={t('correction.newCorrections')}
+        round={round}
+        corrections={newCorrections}
+      />
       <UnsavedChangesGuard hasUnsavedChanges={formState.dirtyFields.text === true && !isFinished} />
     </Screen>
   )

@@ -1,11 +1,11 @@
 import type { RoundDetails } from '@kinpact/sync'
 import {
   countSignatures,
+  describeCorrectionTarget,
   getRecordStatus,
   getRecordStatusTitle,
   listCorrections,
   summarizeAgreement,
-  type Correction,
   type RecordStatus,
   type SummaryFormatters,
 } from '@/entities/record'
@@ -36,7 +36,7 @@ export function renderRecordDocument(
   const sections = [
     renderStatus(round),
     renderSummary(round, formatters),
-    renderCorrections(listCorrections(round), formatDate),
+    renderCorrections(round, formatDate),
     renderSignatures(round, formatDate),
   ]
   return renderDocument({
@@ -90,17 +90,18 @@ function renderSummary(round: RoundDetails, formatters: SummaryFormatters): Html
     }`
 }
 
-function renderCorrections(corrections: Correction[], formatDate: DateFormatter): Html | undefined {
+function renderCorrections(round: RoundDetails, formatDate: DateFormatter): Html | undefined {
+  const corrections = listCorrections(round)
   if (corrections.length === 0) return undefined
   const blocks = corrections.map(
-    ({ seq, authorName, createdAt, targetLabel, text }) =>
+    ({ seq, authorName, createdAt, correctsSeq, text }) =>
       html`<div class="correction unbreakable">
         <strong><bdi>${authorName}</bdi></strong>
         <span class="secondary"
           >· ${formatDate(createdAt, 'timestamp')} · ${t('document.entryNumber', { seq })}</span
         >
         <pre dir="auto">${text}</pre>
-        <p class="secondary">${targetLabel}</p>
+        <p class="secondary">${describeCorrectionTarget(round, correctsSeq)}</p>
       </div>`,
   )
   return html`${renderHeading(t('corrections.heading'), t('document.correctionsHint'))}${blocks}`

@@ -44,7 +44,6 @@ export function EntryHeader({
       )}
     </>
   )
-
   if (isStacked) {
     return (
       <View className="py-3">

@@ -123,7 +123,11 @@ function AcceptRoomSheet({ round, isOpen, onClose }: AcceptRoomSheetProps): Reac
       onConfirm={() => acceptRoom.mutate(round.record.entries.length)}
       onCancel={onClose}
     >
-      <CorrectionsCard heading={t('newCorrections.heading')} corrections={newCorrections} />
+      <CorrectionsCard
+        heading={t('newCorrections.heading')}
+        round={round}
+        corrections={newCorrections}
+      />
     </ConfirmSheet>
   )
 }

@@ -45,7 +45,11 @@ export function SignButton({ round, newCorrections }: SignButtonProps): ReactNod
         onConfirm={handleSign}
         onCancel={() => setIsConfirming(false)}
       >
-        <CorrectionsCard heading={t('newCorrections.heading')} corrections={newCorrections} />
+        <CorrectionsCard
+          heading={t('newCorrections.heading')}
+          round={round}
+          corrections={newCorrections}
+        />
       </ConfirmSheet>
     </>
   )

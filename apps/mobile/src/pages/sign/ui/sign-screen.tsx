@@ -86,6 +86,7 @@ function SignContent({ round }: { round: RoundDetails }): ReactNode {
       )}
       <CorrectionsCard
         heading={t('record:corrections.heading')}
+        round={round}
         corrections={listCorrections(round)}
       />
       {!hasSigned && roomQuestion}

@@ -17,7 +17,11 @@ export const record = {
     review: 'We look at this again on {{date}}',
     note: 'Note',
   },
-  corrections: { heading: 'Corrections', target: 'Corrects entry {{seq}}, “{{entry}}”' },
+  corrections: {
+    heading: 'Corrections',
+    showEarlier: 'Show earlier corrections ({{hiddenCount}})',
+    target: 'Corrects entry {{seq}}, “{{entry}}”',
+  },
   entry: {
     agreement: 'Agreed: {{option}}',
     signature: '{{name}} signed',
