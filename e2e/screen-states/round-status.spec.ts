@@ -114,6 +114,15 @@ captureStatus('replaced', 'Join the new round', ({ organizer, round }) =>
   organizer.rerunRound(round.id),
 )
 
+captureStatus(
+  'successor-closed',
+  'The new round can no longer be joined. Ask your family for a code if they started another.',
+  async ({ organizer, round }, { server }) => {
+    const successor = await organizer.rerunRound(round.id)
+    server.clock.set(new Date(Date.parse(successor.deadline) + 1000))
+  },
+)
+
 captureState(SCREEN, 'decided', async (fixtures) => {
   const page = await openStatus(fixtures, await createDecidedFamily(fixtures.server))
   await expectText(page, 'The result is ready')

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { hasErrorCode } from '@/shared/lib/error-message'
 import { useClient } from '@/shared/services'
-import { ActionError, Button } from '@/shared/ui'
+import { ActionError, Button, Text } from '@/shared/ui'
 
-/** Joins or opens the round that replaced `round`. Renders nothing if there is none. */
+/** Joins or opens the round that replaced `round`, or says that it is closed. Renders nothing if there is none. */
 export function SuccessorButton({ round }: { round: RoundSummary }): ReactNode {
   const { t } = useTranslation('round')
   const client = useClient()
@@ -32,6 +32,7 @@ export function SuccessorButton({ round }: { round: RoundSummary }): ReactNode {
       />
     )
   }
+  if (successor.isClosed) return <Text testID="successor-closed">{t('successorClosed')}</Text>
   return (
     <>
       <ActionError error={joinSuccessor.error} />

@@ -2,8 +2,8 @@ import type { RoundDetails, RoundOutcome } from '@kinpact/sync'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ProgressSteps, VerificationFailureNotice } from '@/entities/round'
-import { RunAgainButton } from '@/features/replace-round'
-import { Card, DeferredContent, InfoRow, Notice, Screen } from '@/shared/ui'
+import { RunAgainCard } from '@/features/replace-round'
+import { DeferredContent, Notice, Screen } from '@/shared/ui'
 import { findMainAction } from '../model/main-action'
 import { findVerdict } from '../model/verdict'
 import { InvalidGradesNotice, PoorMedianNotice } from './grade-notices'
@@ -53,10 +53,11 @@ export function VerifiedResult({ round, outcome }: VerifiedResultProps): ReactNo
         <GroupTotals totals={totals} currency={snapshot.currency} />
         <OptionList round={round} outcome={outcome} />
         {round.canRunAgain && mainAction !== 'run_again' && (
-          <Card>
-            <InfoRow icon="refresh" title={t('rerun.title')} description={t('rerun.description')} />
-            <RunAgainButton roundId={round.id} variant="secondary" />
-          </Card>
+          <RunAgainCard
+            roundId={round.id}
+            title={t('rerun.title')}
+            description={t('rerun.description')}
+          />
         )}
       </DeferredContent>
     </Screen>

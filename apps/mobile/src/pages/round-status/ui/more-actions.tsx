@@ -3,8 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { DeleteRoundButton } from '@/features/delete-round'
-import { RunAgainButton } from '@/features/replace-round'
-import { Card, InfoRow } from '@/shared/ui'
+import { RunAgainCard } from '@/features/replace-round'
 import { findMainAction } from '../model/round-actions'
 import { RoundLink } from './round-link'
 
@@ -17,14 +16,11 @@ export function MoreActions({ round }: { round: RoundDetails }): ReactNode {
   return (
     <>
       {round.canRunAgain && mainAction !== 'run_again' && (
-        <Card>
-          <InfoRow
-            icon="refresh"
-            title={t('runAgain.title')}
-            description={t('runAgain.description')}
-          />
-          <RunAgainButton roundId={round.id} variant="secondary" />
-        </Card>
+        <RunAgainCard
+          roundId={round.id}
+          title={t('runAgain.title')}
+          description={t('runAgain.description')}
+        />
       )}
       <View>
         {hasAnswers && <RoundLink roundId={round.id} name="seeAnswers" variant="link" />}

@@ -116,6 +116,13 @@ describe('Round Status: replacing and deleting', () => {
     expect(screen.queryByRole('button', { name: 'Run again' })).toBeNull()
   })
 
+  it('offers no way into a successor that has closed', async () => {
+    await renderRoundStatus({ ...REPLACED, successor: { ...REPLACED.successor, isClosed: true } })
+
+    expect(screen.getByText(/can no longer be joined/)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Join the new round' })).toBeNull()
+  })
+
   it('joins the successor with one tap', async () => {
     const { client } = await renderRoundStatus(REPLACED)
     jest.spyOn(client, 'joinSuccessor').mockResolvedValue('successor-id')

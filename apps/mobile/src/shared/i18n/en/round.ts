@@ -35,6 +35,8 @@ export const round = {
   onlyYouSeeThis: 'Only you see this',
   runAgain: 'Run again',
   joinSuccessor: 'Join the new round',
+  successorClosed:
+    'The new round can no longer be joined. Ask your family for a code if they started another.',
   openSuccessor: 'Open the new round',
   sync: {
     offlineTitle: 'You are offline',
