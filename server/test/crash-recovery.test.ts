@@ -68,7 +68,7 @@ describe('no acknowledged write is lost, and service resumes, when', () => {
     await standbyServer.setTime(server.getTime())
     await writers.waitForWrites()
 
-    await server.kill('SIGKILL')
+    await server.killProcess('SIGKILL')
     for (const round of writers.rounds) round.server = standbyServer
     await writers.waitForWrites()
     await writers.stop()

@@ -61,7 +61,7 @@ describe('a server process', () => {
     const response = round.postCommitment(round.organizer)
     await lock.waitForWaiter()
 
-    const exit = server.kill('SIGTERM')
+    const exit = server.killProcess('SIGTERM')
     await server.waitForLog('server draining')
     await lock.release()
 

@@ -50,7 +50,7 @@ export async function startHttpServer(
     )
   })
 
-  async function close(drainTimeoutMs: number): Promise<void> {
+  async function drainConnections(drainTimeoutMs: number): Promise<void> {
     // `close` ends only the connections that are idle at that moment.
     const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS)
     const drainTimeout = setTimeout(() => server.closeAllConnections(), drainTimeoutMs)
@@ -59,5 +59,5 @@ export async function startHttpServer(
     clearTimeout(drainTimeout)
   }
 
-  return { port: (server.address() as AddressInfo).port, close }
+  return { port: (server.address() as AddressInfo).port, close: drainConnections }
 }

@@ -76,13 +76,13 @@ export function startLiveServer(
     }
   }
 
-  function close(): void {
+  function closeServer(): void {
     clearInterval(heartbeat)
     webSocketServer.close()
     registry.closeSockets()
   }
 
-  return { handleUpgrade, close }
+  return { handleUpgrade, close: closeServer }
 }
 
 /** Not a closure, which would retain the upgrade request for as long as the socket is open. */

@@ -30,13 +30,13 @@ export function startDeadlineTimer(context: ServiceContext, logger: Logger): Dea
     timeout = setTimeout(checkNow, roundCount === BATCH_SIZE ? 0 : CHECK_INTERVAL_MS)
   }
 
-  async function stop(): Promise<void> {
+  async function stopTimer(): Promise<void> {
     isStopped = true
     await lastCheck
     clearTimeout(timeout)
   }
 
-  return { checkNow, stop }
+  return { checkNow, stop: stopTimer }
 }
 
 /** Handles one batch of due rounds, and returns their count. */

@@ -20,14 +20,14 @@ export function startProcess(entryPath: string, environment: Environment) {
     ([[exitCode], errorOutput]) => ({ exitCode, errorOutput }),
   )
 
-  function kill(signal: NodeJS.Signals) {
+  function killProcess(signal: NodeJS.Signals) {
     child.kill(signal)
     return exit
   }
   onTestFinished(async () => {
-    await kill('SIGKILL')
+    await killProcess('SIGKILL')
   })
-  return { child, outputLines, exit, kill }
+  return { child, outputLines, exit, killProcess }
 }
 
 /** `databaseUrl` must not be the shared database, since the process runs the deadline timer. */
@@ -38,7 +38,10 @@ export async function startServerProcess(databaseUrl: string, overrides: Environ
     PORT: '0',
     ...overrides,
   })
-  const { child, outputLines, kill } = startProcess('test/support/server-entry.ts', environment)
+  const { child, outputLines, killProcess } = startProcess(
+    'test/support/server-entry.ts',
+    environment,
+  )
   let time = START_TIME
 
   async function waitForLog(message: string) {
@@ -62,6 +65,6 @@ export async function startServerProcess(databaseUrl: string, overrides: Environ
     getTime: () => time,
     setTime,
     waitForLog,
-    kill,
+    killProcess,
   }
 }
