@@ -39,7 +39,7 @@ export interface ApiClient {
   listRecordEntries(roundId: string, afterSeq: number): Promise<RecordEntry[]>
   /**
    * Calls `onChange` when the round should be refetched: after each event, and after each
-   * connection, since events are not replayed. Returns the function that closes the socket.
+   * connection or refusal, since events are not replayed. Returns the function that closes the socket.
    */
   openLiveSocket(roundId: string, onChange: () => void): () => void
 }

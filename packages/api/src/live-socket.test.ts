@@ -96,6 +96,24 @@ describe('openLiveSocket', () => {
     expect(getSocket()).not.toBe(firstSocket)
   })
 
+  it('reports a change when the socket is refused', async () => {
+    const { getSocket, onChange } = await openSocket()
+
+    getSocket().onerror()
+
+    expect(onChange).toHaveBeenCalledTimes(1)
+  })
+
+  it('reports no change when an open socket drops', async () => {
+    const { getSocket, onChange } = await openSocket()
+    getSocket().onopen()
+    onChange.mockClear()
+
+    getSocket().onclose()
+
+    expect(onChange).not.toHaveBeenCalled()
+  })
+
   it('retries after the signer fails', async () => {
     const testClient = createTestClient()
     testClient.signRequest.mockRejectedValueOnce(new Error('The keychain is locked'))

@@ -18,6 +18,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
   let socket: WebSocket | undefined
   let timer: ReturnType<typeof setTimeout> | undefined
   let backoffMs = INITIAL_BACKOFF_MS
+  let hasOpened = false
   let isStopped = false
 
   /** Each state has one timer: the connection timeout, the backoff reset or the reconnection. */
@@ -30,11 +31,12 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     try {
       const url = await createSignedUrl()
       if (isStopped) return
+      hasOpened = false
       socket = createWebSocket(url)
       socket.onopen = handleOpen
       socket.onmessage = () => onChange()
-      socket.onerror = scheduleReconnection
-      socket.onclose = scheduleReconnection
+      socket.onerror = handleFailure
+      socket.onclose = handleFailure
       replaceTimer(scheduleReconnection, REQUEST_TIMEOUT_MS)
     } catch {
       // Signing fails while the phone is locked.
@@ -43,10 +45,17 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
   }
 
   function handleOpen(): void {
+    hasOpened = true
     replaceTimer(() => {
       backoffMs = INITIAL_BACKOFF_MS
     }, STABLE_CONNECTION_MS)
     onChange()
+  }
+
+  /** A refusal gives no reason. If it was clock skew, only a fetch corrects the next signature. */
+  function handleFailure(): void {
+    if (!hasOpened) onChange()
+    scheduleReconnection()
   }
 
   function scheduleReconnection(): void {

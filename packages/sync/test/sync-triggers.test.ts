@@ -72,6 +72,21 @@ describe('startAutomaticSync', () => {
     await expectRoundToBecome(phone, roundId, BEN_HAS_COMMITTED)
   })
 
+  it('signs with the corrected time after clock skew refused its socket', async () => {
+    const { ana, round } = await createAnsweredRound()
+    const createWebSocket = vi.fn((_url: string) => ({ close() {} }) as unknown as WebSocket)
+    const phone = restartPhone(ana, { createWebSocket, clock: Date })
+    await startAutomaticSync(phone)
+    advanceClockPast(round.deadline)
+
+    createWebSocket.mock.results[0].value.onerror()
+
+    await waitUntil(() => {
+      const timestamp = new URL(createWebSocket.mock.lastCall[0]).searchParams.get('timestamp')
+      expect(Date.parse(timestamp)).toBeGreaterThan(Date.parse(round.deadline))
+    })
+  })
+
   it('polls after 30 s without a live event', async () => {
     const { ana, ben, roundId } = await createOpenRound()
     const phone = restartWithDeadSockets(ana)
