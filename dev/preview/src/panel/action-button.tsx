@@ -5,10 +5,12 @@ interface ActionButtonProps {
   label: string
   /** The button is disabled without one. */
   action: (() => Promise<void>) | undefined
+  /** The actions of buttons with the same scope run one after another. */
+  scope?: { id: string }
 }
 
-export function ActionButton({ label, action }: ActionButtonProps): ReactNode {
-  const { mutate, isPending, error } = useMutation({ mutationFn: action })
+export function ActionButton({ label, action, scope }: ActionButtonProps): ReactNode {
+  const { mutate, isPending, error } = useMutation({ mutationFn: action, scope })
   return (
     <>
       <button type="button" disabled={!action || isPending} onClick={() => mutate()}>

@@ -6,6 +6,9 @@ import { createSampleDraft, readPhoneRound } from './phone'
 import { addRelative, getNextStep, inviteFromRelative, isSimulated, runStep } from './relatives'
 import { advanceServerClock } from './server-controls'
 
+/** Otherwise two relatives could both find that the signing has not started. */
+const RELATIVE_STEP_SCOPE = { id: 'relative-step' }
+
 export function RoundControls(): ReactNode {
   const { data: round } = useQuery({
     queryKey: ['phone-round'],
@@ -62,6 +65,7 @@ function RelativeRow({ round, member }: { round: RoundDetails; member: RoundMemb
         <ActionButton
           label={`${step} as ${member.displayName}`}
           action={() => runStep(round, member, step)}
+          scope={RELATIVE_STEP_SCOPE}
         />
       )}
     </div>
